@@ -31,3 +31,18 @@ export function now(): number {
 
 /** The time of day, in epoch milliseconds, at a moment on the monotonic clock. */
 export const wallTimeAt = (at: number): number => Date.now() - (now() - at);
+
+/** How long ago a time of day was. The only measure that outlives the process; never negative. */
+export const msSince = (wallMs: number): number => Math.max(0, Date.now() - wallMs);
+
+/** Returns a function that cancels the call. */
+export function callAfter(delayMs: number, call: () => void): () => void {
+  const timeout = setTimeout(call, delayMs);
+  return () => clearTimeout(timeout);
+}
+
+/** Timers stand still with the device, so whatever waits on one must look again on return. */
+export function onReturnToApp(call: () => void): () => void {
+  const subscription = AppState.addEventListener('change', state => state === 'active' && call());
+  return () => subscription.remove();
+}

@@ -1,0 +1,54 @@
+import type { Cue } from '../cue/signal';
+import { SECOND } from '../time/units';
+import { isBoundary, type DueCue } from './machine';
+
+/** Any later, and a cue would mislead more than it tells. */
+const STALE_MS = 3 * SECOND;
+
+export interface CueSchedulerPorts {
+  now(): number;
+  /** Returns a function that cancels the call. */
+  callAfter(delayMs: number, call: () => void): () => void;
+  cueAfter(at: number): DueCue | null;
+  /** When a flick that is still undecided began. */
+  undecidedSince(): number | null;
+  play(cue: Cue): void;
+  /** A boundary has passed, whether or not its cue was played. */
+  onBoundary(): void;
+}
+
+export interface CueScheduler {
+  /** Call when the timer has changed, or a flick has been decided. */
+  review(): void;
+  stop(): void;
+}
+
+/** Sleeps until each cue's own deadline: no polling, and no error that can add up. */
+export function createCueScheduler(ports: CueSchedulerPorts): CueScheduler {
+  let cuedUntil = ports.now();
+  let cancel = (): void => undefined;
+
+  /** The flick may turn out to have stopped the clock first. */
+  function waitsForFlick({ cue, at }: DueCue): boolean {
+    return isBoundary(cue) && (ports.undecidedSince() ?? Infinity) <= at;
+  }
+
+  function review(): void {
+    cancel();
+    const now = ports.now();
+    let latest: DueCue | null = null;
+    let passedBoundary = false;
+    let next = ports.cueAfter(cuedUntil);
+    while (next && next.at <= now && !waitsForFlick(next)) {
+      latest = next;
+      passedBoundary ||= isBoundary(next.cue);
+      cuedUntil = next.at;
+      next = ports.cueAfter(cuedUntil);
+    }
+    if (next && next.at > now) cancel = ports.callAfter(next.at - now, review);
+    if (latest && now - latest.at <= STALE_MS) ports.play(latest.cue);
+    if (passedBoundary) ports.onBoundary();
+  }
+
+  return { review, stop: () => cancel() };
+}
