@@ -1,0 +1,159 @@
+// After a change here, run `npm run db:generate`. Never edit a migration that has been released.
+import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { MATCH_MODES } from '../domain/match/match';
+import { PRACTICE_PHASES, type MsByKind, type Skip } from '../domain/practice/practice';
+import { INTERVAL_KINDS, type RoutineItem } from '../domain/routine/routine';
+
+const REMOTE_ACTIONS = ['toggle', 'resetShot', 'nextInterval', 'none'] as const;
+
+export const routines = sqliteTable('routines', {
+  id: text().primaryKey(),
+  name: text().notNull(),
+  // Kept here so that the list reads one table.
+  intervalCount: integer().notNull(),
+  totalMs: integer().notNull(),
+  createdAt: integer().notNull(),
+  updatedAt: integer().notNull(),
+});
+
+const placeInRoutine = {
+  id: text().primaryKey(),
+  routineId: text()
+    .notNull()
+    .references(() => routines.id, { onDelete: 'cascade' }),
+  /** The set that holds this row, if any. */
+  setId: text(),
+  /** Counts sets and intervals together, from the top of the routine. */
+  order: integer().notNull(),
+  repeats: integer().notNull(),
+};
+
+export const intervalSets = sqliteTable(
+  'intervalSets',
+  { ...placeInRoutine, restBetweenMs: integer().notNull(), changePerRoundMs: integer().notNull() },
+  table => [index('intervalSetsByRoutine').on(table.routineId)],
+);
+
+export const intervals = sqliteTable(
+  'intervals',
+  {
+    ...placeInRoutine,
+    label: text().notNull(),
+    kind: text({ enum: INTERVAL_KINDS }).notNull(),
+    durationMs: integer().notNull(),
+  },
+  table => [index('intervalsByRoutine').on(table.routineId)],
+);
+
+export const sessions = sqliteTable(
+  'sessions',
+  {
+    id: text().primaryKey(),
+    routineId: text().references(() => routines.id, { onDelete: 'set null' }),
+    routineName: text().notNull(),
+    routineItems: text({ mode: 'json' }).$type<RoutineItem[]>().notNull(),
+    plannedMs: integer().notNull(),
+    startedAt: integer().notNull(),
+    endedAt: integer(),
+    /** The time of day at which the fields below were true. */
+    savedAt: integer().notNull(),
+    state: text({ enum: PRACTICE_PHASES }).notNull(),
+    currentIndex: integer().notNull(),
+    currentRound: integer().notNull(),
+    leadInMs: integer().notNull(),
+    lengthMs: integer().notNull(),
+    remainingMs: integer().notNull(),
+    spentMs: text({ mode: 'json' }).$type<MsByKind>().notNull(),
+    pausedMs: integer().notNull(),
+    skips: text({ mode: 'json' }).$type<Skip[]>().notNull(),
+  },
+  table => [
+    index('sessionsByState').on(table.state, table.startedAt),
+    index('sessionsByRoutine').on(table.routineId),
+  ],
+);
+
+export const matches = sqliteTable('matches', {
+  id: text().primaryKey(),
+  startedAt: integer().notNull(),
+  savedAt: integer().notNull(),
+  periodLengthMs: integer().notNull(),
+  periods: integer().notNull(),
+  shotClockMs: integer().notNull(),
+  shortShotClockMs: integer().notNull(),
+  timeouts: integer().notNull(),
+  currentPeriod: integer().notNull(),
+  gameRemainingMs: integer().notNull(),
+  shotRemainingMs: integer().notNull(),
+  homeScore: integer().notNull(),
+  awayScore: integer().notNull(),
+  homeTimeouts: integer().notNull(),
+  awayTimeouts: integer().notNull(),
+  clockState: text({ enum: ['stopped', 'running'] }).notNull(),
+  activeMode: text({ enum: MATCH_MODES }).notNull(),
+  finished: integer({ mode: 'boolean' }).notNull(),
+});
+
+export const athletes = sqliteTable('athletes', {
+  id: text().primaryKey(),
+  name: text().notNull(),
+  capNumber: integer(),
+  /** Deleted, with the records kept. */
+  archived: integer({ mode: 'boolean' }).notNull(),
+});
+
+export const performanceRecords = sqliteTable(
+  'performanceRecords',
+  {
+    id: text().primaryKey(),
+    athleteId: text()
+      .notNull()
+      .references(() => athletes.id, { onDelete: 'cascade' }),
+    drillName: text().notNull(),
+    /** The same for every spelling of one drill. */
+    drillKey: text().notNull(),
+    distanceM: integer(),
+    timeMs: integer().notNull(),
+    splitsMs: text({ mode: 'json' }).$type<number[]>().notNull(),
+    recordedAt: integer().notNull(),
+    sessionId: text().references(() => sessions.id, { onDelete: 'set null' }),
+  },
+  table => [
+    index('recordsByAthlete').on(table.athleteId, table.drillKey, table.recordedAt, table.timeMs),
+    index('recordsByDrill').on(table.drillKey, table.recordedAt),
+    index('recordsBySession').on(table.sessionId),
+  ],
+);
+
+export const displays = sqliteTable('displays', {
+  id: text().primaryKey(),
+  name: text().notNull(),
+  host: text().notNull(),
+  port: integer().notNull(),
+  content: text({
+    enum: ['shotClock', 'gameTime', 'score', 'currentTime', 'practice', 'mirror'],
+  }).notNull(),
+  brightness: integer().notNull(),
+  lastSeenAt: integer(),
+});
+
+/** One row. */
+export const gestureProfiles = sqliteTable('gestureProfiles', {
+  id: integer().primaryKey(),
+  sensitivity: text({ enum: ['low', 'medium', 'high'] }).notNull(),
+  /** Null until calibrated. */
+  thresholdRadS: real(),
+  debounceMs: integer().notNull(),
+  toggleEnabled: integer({ mode: 'boolean' }).notNull(),
+  resetEnabled: integer({ mode: 'boolean' }).notNull(),
+});
+
+export const remoteButtons = sqliteTable('remoteButtons', {
+  deviceId: text().primaryKey(),
+  name: text().notNull(),
+  /** Which kind of button it is, and so how it reports a press. */
+  model: text().notNull(),
+  singleAction: text({ enum: REMOTE_ACTIONS }).notNull(),
+  doubleAction: text({ enum: REMOTE_ACTIONS }).notNull(),
+  longAction: text({ enum: REMOTE_ACTIONS }).notNull(),
+});
