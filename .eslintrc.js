@@ -46,7 +46,7 @@ module.exports = {
   extends: '@react-native',
   ignorePatterns: ['dist/', 'drizzle/', 'android/', 'ios/', '!.*.js'],
   env: { es2021: true },
-  rules: { curly: ['error', 'multi-line'], 'no-void': ['error', { allowAsStatement: true }] },
+  rules: { curly: ['error', 'multi-line'], 'no-void': 'off' },
   overrides: [
     ...layerRules,
     {

@@ -1,0 +1,80 @@
+import Check from 'lucide-react-native/icons/check';
+import Hand from 'lucide-react-native/icons/hand';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { RADIUS, type ToneName } from '../../constants/theme';
+import { useAppSelector } from '../../hooks/useStore';
+import { useColors } from '../../hooks/useTheme';
+import type { FlickStage } from '../../redux/slices/gestures';
+import { AppText } from '../AppText';
+import { layout } from '../layout';
+
+export const NO_SENSOR_NOTE = 'Motion sensor unavailable; use buttons or remote.';
+
+/** What each gesture would do now, in a word or two; null where it does nothing. */
+export interface GestureHints {
+  flick: string | null;
+  doubleFlick: string | null;
+}
+
+const STAGES: Record<FlickStage, { name: string; tone: ToneName; scale: number; turn: number }> = {
+  ready: { name: 'Flick ready', tone: 'blue', scale: 1, turn: 0 },
+  heard: { name: 'Flick heard', tone: 'amber', scale: 1.2, turn: 35 },
+  done: { name: 'Flick done', tone: 'green', scale: 1.2, turn: 0 },
+};
+
+function Lamp(): ReactElement {
+  const stage = useAppSelector(root => root.gestures.stage);
+  const { name, tone, ...pose } = STAGES[stage];
+  const { tones, card } = useColors();
+  const scale = useSharedValue(1);
+  const turn = useSharedValue(0);
+  useEffect(() => {
+    scale.value = withSpring(pose.scale);
+    turn.value = withSpring(pose.turn);
+  }, [pose.scale, pose.turn, scale, turn]);
+  const motion = useAnimatedStyle(() => ({
+    transform: [{ scale: scale.value }, { rotate: `${turn.value}deg` }],
+  }));
+
+  const Icon = stage === 'done' ? Check : Hand;
+  const lit = stage !== 'ready';
+  const ground = { backgroundColor: lit ? tones[tone].strong : tones[tone].soft };
+  return (
+    <Animated.View
+      accessible
+      role="img"
+      aria-label={name}
+      style={[styles.lamp, layout.centre, ground, motion]}
+    >
+      <Icon size={22} color={lit ? card : tones[tone].text} strokeWidth={2.4} />
+    </Animated.View>
+  );
+}
+
+export function GestureIndicator({ flick, doubleFlick }: GestureHints): ReactElement {
+  const available = useAppSelector(root => root.gestures.sensorAvailable);
+  const { toggleEnabled, resetEnabled } = useAppSelector(root => root.gestures.profile);
+  const hints = [
+    toggleEnabled && flick && `Flick: ${flick}`,
+    resetEnabled && doubleFlick && `Double flick: ${doubleFlick}`,
+  ].filter(hint => typeof hint === 'string');
+  const switchedOff = !toggleEnabled && !resetEnabled;
+  const lines = !available ? [NO_SENSOR_NOTE] : switchedOff ? ['Gestures are off'] : hints;
+
+  return (
+    <View style={[layout.fill, layout.row]}>
+      {available && hints.length > 0 && <Lamp />}
+      <View style={layout.fill}>
+        {lines.map(line => (
+          <AppText key={line} variant="caption" maxFontSizeMultiplier={1.15}>
+            {line}
+          </AppText>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ lamp: { width: 40, height: 40, borderRadius: RADIUS.pill } });

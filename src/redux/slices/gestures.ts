@@ -1,0 +1,51 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { findGestureProfile, putGestureProfile } from '../../db/repositories/gestureProfile';
+import { DEFAULT_GESTURE_PROFILE, type GestureProfile } from '../../domain/gesture/profile';
+import { hasGyroscope } from '../../services/motion/gyroscope';
+import { attempt } from '../../services/notices/retry';
+import type { AppThunk } from '../store';
+
+export type FlickStage = 'ready' | 'heard' | 'done';
+
+export interface GesturesState {
+  profile: GestureProfile;
+  sensorAvailable: boolean;
+  stage: FlickStage;
+}
+
+const initialState: GesturesState = {
+  profile: DEFAULT_GESTURE_PROFILE,
+  sensorAvailable: true,
+  stage: 'ready',
+};
+
+export const gesturesSlice = createSlice({
+  name: 'gestures',
+  initialState,
+  reducers: {
+    profileChanged(state, { payload }: PayloadAction<Partial<GestureProfile>>) {
+      Object.assign(state.profile, payload);
+    },
+    sensorChecked(state, { payload }: PayloadAction<boolean>) {
+      state.sensorAvailable = payload;
+    },
+    flickStageReached(state, { payload }: PayloadAction<FlickStage>) {
+      state.stage = payload;
+    },
+  },
+});
+
+const { profileChanged } = gesturesSlice.actions;
+export const { sensorChecked, flickStageReached } = gesturesSlice.actions;
+
+export const loadGestures = (): AppThunk<Promise<void>> => async dispatch => {
+  void hasGyroscope().then(available => dispatch(sensorChecked(available)));
+  dispatch(profileChanged((await findGestureProfile()) ?? DEFAULT_GESTURE_PROFILE));
+};
+
+export const changeGestureProfile =
+  (change: Partial<GestureProfile>): AppThunk =>
+  (dispatch, getState) => {
+    dispatch(profileChanged(change));
+    void attempt('save the gesture settings', () => putGestureProfile(getState().gestures.profile));
+  };

@@ -1,0 +1,32 @@
+import { nanoid } from '@reduxjs/toolkit';
+import { findRoutine } from '../../db/repositories/routines';
+import { findUnfinishedSession } from '../../db/repositories/sessions';
+import { commandFor, type PracticeCommand } from '../../domain/practice/commands';
+import { practiceMachine, resumePractice } from '../../domain/practice/machine';
+import { newPractice, type Practice } from '../../domain/practice/practice';
+import { msSince, now, wallTimeAt } from '../../services/clock/clock';
+import { createLiveTimer, type LiveTimer } from '../liveTimer';
+import type { AppThunk } from '../store';
+
+export const practiceTimer: LiveTimer<Practice, PracticeCommand> = createLiveTimer('practice', {
+  machine: practiceMachine,
+  commandFor: (action, practice, root) =>
+    commandFor(action, practice, { wallMs: wallTimeAt(practice.at), leadIn: root.settings.leadIn }),
+});
+
+export const openPractice =
+  (routineId: string): AppThunk<Promise<void>> =>
+  async dispatch => {
+    const stored = await findRoutine(routineId);
+    if (!stored) throw new Error('No such routine');
+    const routine = { name: stored.name, items: stored.items };
+    dispatch(practiceTimer.send({ type: 'end' }));
+    dispatch(practiceTimer.open(newPractice({ id: nanoid(), at: now(), routineId, routine })));
+  };
+
+export const loadPractice = (): AppThunk<Promise<void>> => async dispatch => {
+  const saved = await findUnfinishedSession();
+  dispatch(
+    practiceTimer.open(saved && resumePractice(saved.practice, msSince(saved.savedAt), now())),
+  );
+};

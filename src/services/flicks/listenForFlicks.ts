@@ -1,0 +1,67 @@
+import {
+  createFlickDetector,
+  type DetectorOptions,
+  type FlickEvent,
+} from '../../domain/gesture/detector';
+import { now } from '../clock/clock';
+import { watchGyroscope } from '../motion/gyroscope';
+
+/** How long the sensor may stay silent before a pending flick is settled without it. */
+const SILENCE_MS = 250;
+
+export interface FlickListener {
+  onEvent(event: FlickEvent): void;
+  onUnavailable(): void;
+  /** A motion that might have been a flick has been taken or dropped. */
+  onDecided?(): void;
+  onRotation?(tMs: number, radS: number): void;
+}
+
+export interface FlickListening {
+  undecidedSinceMs(): number | null;
+  stop(): void;
+}
+
+export function listenForFlicks(options: DetectorOptions, listener: FlickListener): FlickListening {
+  const detector = createFlickDetector(options, listener.onEvent);
+  let watchdog: ReturnType<typeof setInterval> | null = null;
+  let silentTurns = 0;
+
+  function stopWatchdog(): void {
+    if (watchdog !== null) clearInterval(watchdog);
+    watchdog = null;
+  }
+
+  function followDecision(): void {
+    const undecided = detector.undecidedSinceMs() !== null;
+    if (undecided && watchdog === null) watchdog = setInterval(settleIfSilent, SILENCE_MS);
+    if (undecided || watchdog === null) return;
+    stopWatchdog();
+    listener.onDecided?.();
+  }
+
+  function settleIfSilent(): void {
+    // After a stall the queued samples may be just behind this call, so silence must last a turn.
+    if (silentTurns++ === 0) return;
+    detector.idleUntil(now());
+    followDecision();
+  }
+
+  const stopGyroscope = watchGyroscope({
+    onSample(tMs, x, y, z) {
+      silentTurns = 0;
+      listener.onRotation?.(tMs, y);
+      detector.push(tMs, x, y, z);
+      followDecision();
+    },
+    onUnavailable: listener.onUnavailable,
+  });
+
+  return {
+    undecidedSinceMs: () => detector.undecidedSinceMs(),
+    stop() {
+      stopGyroscope();
+      stopWatchdog();
+    },
+  };
+}

@@ -1,0 +1,4 @@
+export const awakeTags = new Set();
+
+export const activateKeepAwakeAsync = async tag => void awakeTags.add(tag);
+export const deactivateKeepAwake = async tag => void awakeTags.delete(tag);
