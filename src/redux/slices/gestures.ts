@@ -1,8 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { findGestureProfile, putGestureProfile } from '../../db/repositories/gestureProfile';
+import type { Confirmation } from '../../domain/cue/signal';
 import { DEFAULT_GESTURE_PROFILE, type GestureProfile } from '../../domain/gesture/profile';
 import { hasGyroscope } from '../../services/motion/gyroscope';
 import { attempt } from '../../services/notices/retry';
+import { announce } from '../announce';
 import type { AppThunk } from '../store';
 
 export type FlickStage = 'ready' | 'heard' | 'done';
@@ -49,3 +51,9 @@ export const changeGestureProfile =
     dispatch(profileChanged(change));
     void attempt('save the gesture settings', () => putGestureProfile(getState().gestures.profile));
   };
+
+/** Gives a gesture's tone and vibration where no timer is listening, as in Gesture Setup. */
+export const confirm =
+  (confirmation: Confirmation): AppThunk =>
+  (_, getState) =>
+    announce(confirmation, getState().settings);

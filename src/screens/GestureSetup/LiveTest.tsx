@@ -1,0 +1,80 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { SectionTitle } from '../../components/Group';
+import type { ToneName } from '../../constants/theme';
+import type { FlickEvent } from '../../domain/gesture/detector';
+import { MISS_TEXT } from '../../domain/gesture/missReasons';
+import { activeThreshold, type GestureProfile } from '../../domain/gesture/profile';
+import { useFlickListening } from '../../hooks/useFlickListening';
+import { useAppDispatch } from '../../hooks/useStore';
+import { useColors } from '../../hooks/useTheme';
+import { confirm } from '../../redux/slices/gestures';
+import { inRadS } from './Calibrator';
+import { useStyles } from './GestureSetupScreen.styles';
+import { RotationTrace, TRACE_MS, type Rotation } from './RotationTrace';
+
+const LISTED = 5;
+
+type Outcome = Exclude<FlickEvent, { type: 'heard' }>;
+
+function describe(
+  outcome: Outcome,
+  profile: GestureProfile,
+): { title: string; advice?: string; tone: ToneName } {
+  if (outcome.type === 'miss') return { ...MISS_TEXT[outcome.reason], tone: 'amber' };
+  if (outcome.kind === 'double') return { title: 'Double flick', tone: 'green' };
+  if (profile.toggleEnabled) return { title: 'Flick', tone: 'green' };
+  return { title: 'Flick', advice: 'It is switched off, so it would do nothing.', tone: 'amber' };
+}
+
+export function LiveTest({ profile }: { profile: GestureProfile }): ReactElement {
+  const styles = useStyles();
+  const { tones } = useColors();
+  const dispatch = useAppDispatch();
+  const [samples] = useState<Rotation[]>([]);
+  const [outcomes, setOutcomes] = useState<Outcome[]>([]);
+  const thresholdRadS = activeThreshold(profile);
+
+  useFlickListening(
+    { thresholdRadS, debounceMs: profile.debounceMs, doubleEnabled: profile.resetEnabled },
+    {
+      onEvent(event) {
+        if (event.type === 'heard') return;
+        if (event.type === 'gesture') dispatch(confirm(event.kind === 'double' ? 'skip' : 'start'));
+        setOutcomes(earlier => [event, ...earlier].slice(0, LISTED));
+      },
+      onRotation(tMs, radS) {
+        if (Number.isFinite(radS)) samples.push({ tMs, radS });
+        while (tMs - samples[0]?.tMs > TRACE_MS) samples.shift();
+      },
+    },
+  );
+
+  return (
+    <>
+      <SectionTitle>Live test</SectionTitle>
+      <Card>
+        <RotationTrace samples={samples} thresholdRadS={thresholdRadS} />
+        <AppText variant="caption" muted>
+          {`A flick must cross a dashed line (${inRadS(thresholdRadS)}) and come back.`}
+        </AppText>
+        {outcomes.map(outcome => {
+          const { title, advice, tone } = describe(outcome, profile);
+          return (
+            <View
+              key={`${outcome.type}${outcome.atMs}`}
+              style={[styles.heard, { borderColor: tones[tone].strong }]}
+            >
+              <AppText variant="label" color={tones[tone].text}>
+                {`${title} · ${inRadS(outcome.peakRadS)}`}
+              </AppText>
+              {advice && <AppText variant="caption">{advice}</AppText>}
+            </View>
+          );
+        })}
+      </Card>
+    </>
+  );
+}
