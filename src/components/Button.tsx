@@ -26,12 +26,15 @@ export interface ButtonProps extends TappableProps {
   text?: string;
   icon?: LucideIcon;
   look?: ButtonLook;
+  /** Caps large system text, where a live clock needs the room. */
+  maxTextScale?: number;
 }
 
 export function Button({
   text,
   icon: Icon,
   look = 'primary',
+  maxTextScale = 2,
   style,
   ...props
 }: ButtonProps): ReactElement {
@@ -39,7 +42,13 @@ export function Button({
   return (
     <Tappable {...props} style={[styles.round, styles.pill, { backgroundColor: ground }, style]}>
       {Icon && <Icon size={22} color={ink} strokeWidth={2.4} />}
-      <AppText variant="label" color={ink} centred style={styles.text}>
+      <AppText
+        variant="label"
+        color={ink}
+        centred
+        maxFontSizeMultiplier={maxTextScale}
+        style={styles.text}
+      >
         {text ?? props.label}
       </AppText>
     </Tappable>

@@ -22,6 +22,8 @@ export interface Colors {
   /** Outlines of controls. */
   outline: string;
   hairline: string;
+  /** What a bar or ring runs along, on any ground. */
+  track: string;
   header: string;
   /** The translucent strip and buttons on the header. */
   headerInset: string;
@@ -43,6 +45,7 @@ export const THEMES: Record<ThemeName, Colors> = {
     muted: '#334155',
     outline: '#64748B',
     hairline: '#CBD5E1',
+    track: 'rgba(11, 18, 32, 0.14)',
     header: '#1E40AF',
     headerInset: 'rgba(7, 20, 70, 0.38)',
     onHeader: '#FFFFFF',
@@ -68,6 +71,7 @@ export const THEMES: Record<ThemeName, Colors> = {
     muted: '#CBD5E1',
     outline: '#7C8BA1',
     hairline: '#334155',
+    track: 'rgba(255, 255, 255, 0.16)',
     header: '#1D4ED8',
     headerInset: 'rgba(7, 20, 70, 0.38)',
     onHeader: '#FFFFFF',

@@ -1,6 +1,13 @@
 export const MATCH_MODES = ['shotClock', 'gameTime', 'score', 'currentTime'] as const;
 export type MatchMode = (typeof MATCH_MODES)[number];
 
+export const MODE_NAMES: Record<MatchMode, string> = {
+  shotClock: 'Shot clock',
+  gameTime: 'Game time',
+  score: 'Score',
+  currentTime: 'Current time',
+};
+
 export const TEAMS = ['home', 'away'] as const;
 export type Team = (typeof TEAMS)[number];
 

@@ -13,3 +13,9 @@ export function leadInLength(leadIn: LeadIn, wallMs: number): number {
   const toTheTop = MINUTE - (wallMs % MINUTE);
   return toTheTop < SHORTEST_MS ? toTheTop + MINUTE : toTheTop;
 }
+
+export const LEAD_IN_NAMES: Record<LeadIn, string> = {
+  off: 'Off',
+  countdown: `${COUNTDOWN_MS / SECOND} s`,
+  onTheTop: 'On the top',
+};

@@ -75,7 +75,12 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
       <Prompts />
       <View style={styles.grid}>
         {TILES.map(({ route, ...tile }) => (
-          <Tile key={route} {...tile} onPress={() => open(route)} />
+          <Tile
+            key={route}
+            {...tile}
+            wide={route === 'Settings' && !landscape}
+            onPress={() => open(route)}
+          />
         ))}
       </View>
     </Screen>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { AppText } from '../../components/AppText';
 import { IconSquare, TappableCard } from '../../components/Card';
+import { layout } from '../../components/layout';
 import { useLandscape } from '../../components/live/LiveFrame';
 import type { ToneName } from '../../constants/theme';
 import { useStyles } from './HomeScreen.styles';
@@ -15,10 +16,12 @@ export interface TileProps {
   detail: string;
   icon: LucideIcon;
   tone: ToneName;
+  /** Takes a whole row, and only its height. */
+  wide?: boolean;
   onPress(): void;
 }
 
-export function Tile({ name, detail, icon, tone, onPress }: TileProps): ReactElement {
+export function Tile({ name, detail, icon, tone, wide, onPress }: TileProps): ReactElement {
   const styles = useStyles();
   const scale = useSharedValue(1);
   const pressed = useAnimatedStyle(() => ({ transform: [{ scale: scale.value }] }));
@@ -30,10 +33,10 @@ export function Tile({ name, detail, icon, tone, onPress }: TileProps): ReactEle
         onPress={onPress}
         onPressIn={() => (scale.value = withTiming(0.96, PRESS))}
         onPressOut={() => (scale.value = withTiming(1, PRESS))}
-        style={styles.tile}
+        style={[styles.tile, wide && layout.wideRow]}
       >
         <IconSquare icon={icon} tone={tone} />
-        <View>
+        <View style={layout.shrink}>
           <AppText variant="heading" maxFontSizeMultiplier={1.35}>
             {name}
           </AppText>

@@ -1,0 +1,25 @@
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import type { Ask } from '../useAsk';
+
+/** A clock that is under way is left only on purpose: either kept for later, or ended. */
+export function useAskBeforeLeaving(
+  ask: Ask,
+  what: string,
+  underWay: boolean,
+  end: () => void,
+): void {
+  useLeaveGuard(underWay, async () => {
+    const answer = await ask({
+      title: `Leave the ${what}?`,
+      detail: 'If you keep it, a running clock and its cues go on, and Home takes you back to it.',
+      choices: [
+        { answer: 'keep', label: 'Leave and keep it' },
+        { answer: 'end', label: `End ${what}`, look: 'warning' },
+      ],
+      cancelLabel: 'Stay',
+    });
+    // Ending stays on the screen, which then shows the result.
+    if (answer === 'end') end();
+    return answer === 'keep';
+  });
+}

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { layout } from '../../components/layout';
+import { liveSizeFor } from '../../components/live/Digits';
+import { Tappable } from '../../components/Tappable';
+import { SPACE } from '../../constants/theme';
+import { MATCH_MODES, MODE_NAMES, type Match } from '../../domain/match/match';
+import { useBoxSize } from '../../hooks/useBoxSize';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useColors } from '../../hooks/useTheme';
+import { matchTimer } from '../../redux/slices/match';
+import { useStyles } from './LiveMatchScreen.styles';
+import { ModeFigure, widestText } from './ModeFigure';
+
+/** Every figure at once. A tap makes one the active mode, which is then shown large. */
+export function ModeSwitcher({ match }: { match: Match }): ReactElement {
+  const styles = useStyles();
+  const { onPrimary, text } = useColors();
+  const dispatch = useAppDispatch();
+  return (
+    <View role="radiogroup" aria-label="Mode" style={styles.modes}>
+      {MATCH_MODES.map(mode => {
+        const active = mode === match.mode;
+        const color = active ? onPrimary : text;
+        return (
+          <Tappable
+            key={mode}
+            role="radio"
+            aria-checked={active}
+            label={MODE_NAMES[mode]}
+            onPress={() => dispatch(matchTimer.send({ type: 'mode', mode }))}
+            style={[styles.mode, active && styles.activeMode]}
+          >
+            <ModeFigure testID={mode} match={match} mode={mode} size={30} color={color} />
+            <AppText color={color} allowFontScaling={false} style={styles.modeName}>
+              {MODE_NAMES[mode]}
+            </AppText>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+export function ActiveFigure({ match }: { match: Match }): ReactElement {
+  const styles = useStyles();
+  const { width, height, onLayout } = useBoxSize();
+  const precision = useAppSelector(root => root.settings.clockPrecision);
+  const { period, rules, running, finished, mode } = match;
+  const size = liveSizeFor(widestText(match, precision), width - SPACE.sm, height - SPACE.sm);
+  return (
+    <View style={[styles.panel, running ? styles.running : styles.stopped]}>
+      <AppText variant="label" centred maxFontSizeMultiplier={1.15}>
+        {finished
+          ? 'Match finished'
+          : `Period ${period}/${rules.periods} · ${running ? 'Running' : 'Stopped'}`}
+      </AppText>
+      <View onLayout={onLayout} style={[layout.fill, layout.centre]}>
+        <ModeFigure testID="time" match={match} mode={mode} precision={precision} size={size} />
+      </View>
+    </View>
+  );
+}

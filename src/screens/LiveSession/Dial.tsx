@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import { layout } from '../../components/layout';
+import { emsWide, liveSizeFor, MIN_LIVE_SIZE, RunningDigits } from '../../components/live/Digits';
+import { SPACE } from '../../constants/theme';
+import { formatCountdown } from '../../domain/time/format';
+import { useBoxSize } from '../../hooks/useBoxSize';
+import { useRunningMs, type Reading } from '../../hooks/useRunningMs';
+import { useAppSelector } from '../../hooks/useStore';
+import { useColors } from '../../hooks/useTheme';
+import { useStyles } from './LiveSessionScreen.styles';
+
+const PROGRESS_STEP_MS = 200;
+const RING_STROKE = 12;
+/** The share of a ring's width that a line of digits may take. */
+const RING_CHORD = 0.8;
+
+interface ProgressProps {
+  reading: Reading;
+  lengthMs: number;
+  color: string;
+}
+
+const useShareLeft = ({ reading, lengthMs }: ProgressProps): number =>
+  Math.min(1, useRunningMs(reading, PROGRESS_STEP_MS) / lengthMs);
+
+function Bar(props: ProgressProps): ReactElement {
+  const width = `${useShareLeft(props) * 100}%` as const;
+  return (
+    <View style={useStyles().bar}>
+      <View style={[layout.fill, { width, backgroundColor: props.color }]} />
+    </View>
+  );
+}
+
+function Ring({ size, ...props }: ProgressProps & { size: number }): ReactElement {
+  const circle = {
+    cx: size / 2,
+    cy: size / 2,
+    r: (size - RING_STROKE) / 2,
+    fill: 'none',
+    strokeWidth: RING_STROKE,
+  };
+  const around = 2 * Math.PI * circle.r;
+  return (
+    <Svg aria-hidden width={size} height={size} style={useStyles().ring}>
+      <Circle {...circle} stroke={useColors().track} />
+      <Circle
+        {...circle}
+        stroke={props.color}
+        strokeLinecap="round"
+        strokeDasharray={[around, around]}
+        strokeDashoffset={around * (1 - useShareLeft(props))}
+      />
+    </Svg>
+  );
+}
+
+/** The time, as large as the room allows: in a ring where one fits around it, else over a bar. */
+export function Dial(props: ProgressProps): ReactElement {
+  const { width, height, onLayout } = useBoxSize();
+  const precision = useAppSelector(root => root.settings.clockPrecision);
+  const widest = formatCountdown(props.lengthMs, precision);
+  const ringSize = Math.min(width, height) - SPACE.sm;
+  // Judged by the longest time of all, so that the ring does not come and go between intervals.
+  const ringed =
+    ringSize * RING_CHORD >= MIN_LIVE_SIZE * emsWide(precision === 'tenths' ? '60:00.0' : '60:00');
+  const size = ringed
+    ? liveSizeFor(widest, ringSize * RING_CHORD, ringSize)
+    : liveSizeFor(widest, width, height - SPACE.xl);
+  return (
+    <View onLayout={onLayout} style={useStyles().dial}>
+      {ringed ? <Ring {...props} size={ringSize} /> : <Bar {...props} />}
+      <RunningDigits testID="time" reading={props.reading} precision={precision} size={size} />
+    </View>
+  );
+}
