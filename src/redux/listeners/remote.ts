@@ -1,3 +1,96 @@
-import type { Listener } from './watch';
+import {
+  CONNECTED_PROTOCOLS,
+  readBroadcast,
+  recognise,
+  type Advertisement,
+} from '../../domain/remote/protocols';
+import { showNotice } from '../../services/notices/toast';
+import { bluetooth } from '../../services/remote/bluetooth';
+import {
+  buttonFound,
+  linkChanged,
+  radioChanged,
+  scanFaultChanged,
+  selectRemoteStatus,
+} from '../slices/remote';
+import type { AppStore, RootState } from '../store';
+import type { Presses } from './presses';
+import { stopAll, watch, type Stop } from './watch';
 
-export const driveRemote: Listener = () => () => undefined;
+/** Keeps one piece of work going for the selection, and starts afresh when that changes. */
+function keepGoing<Selection>(
+  store: AppStore,
+  select: (root: RootState) => Selection | null | false,
+  start: (selection: Selection) => Stop,
+): Stop {
+  let stopWork: Stop | null = null;
+  const stopWatching = watch(store, select, selection => {
+    stopWork?.();
+    stopWork = selection ? start(selection) : null;
+  });
+  return stopAll([stopWatching, () => stopWork?.()]);
+}
+
+/** Bluetooth is left alone until Remote Setup opens or a button is paired. */
+const followRadio = (store: AppStore): Stop =>
+  keepGoing(
+    store,
+    ({ remote }) => (remote.setup || remote.button) && { mayPrompt: remote.setup !== null },
+    options => bluetooth.watchRadio(options, state => store.dispatch(radioChanged(state))),
+  );
+
+/** A scan costs battery, so a Shelly is listened for only where its press would count. */
+function selectWantsScan({ remote: { radio, setup, button }, live }: RootState): boolean {
+  if (radio !== 'on') return false;
+  return button ? button.model === 'shelly' && Boolean(setup || live.screen) : setup !== null;
+}
+
+function followAdvertisements(store: AppStore, presses: Presses): Stop {
+  function onAdvertisement(advertisement: Advertisement): void {
+    const { button, setup } = store.getState().remote;
+    const { deviceId } = advertisement;
+    if (button?.deviceId === deviceId) {
+      const broadcast = readBroadcast(advertisement);
+      if (broadcast) presses.onBroadcast(broadcast);
+    } else if (!button && !setup?.found.some(found => found.deviceId === deviceId)) {
+      const found = recognise(advertisement);
+      if (found) store.dispatch(buttonFound(found));
+    }
+  }
+  return keepGoing(store, selectWantsScan, () =>
+    bluetooth.scan({ onAdvertisement, onFault: fault => store.dispatch(scanFaultChanged(fault)) }),
+  );
+}
+
+const followConnection = (store: AppStore, { onEdge }: Presses): Stop =>
+  keepGoing(
+    store,
+    ({ remote: { radio, button } }) =>
+      radio === 'on' &&
+      button &&
+      button.model !== 'shelly' && { deviceId: button.deviceId, model: button.model },
+    ({ deviceId, model }) =>
+      bluetooth.stayConnected(deviceId, CONNECTED_PROTOCOLS[model], {
+        onEdge,
+        onLink: link => store.dispatch(linkChanged(link)),
+      }),
+  );
+
+function tellOfLoss(store: AppStore): Stop {
+  let wasConnected = false;
+  return watch(store, selectRemoteStatus, status => {
+    // A Live screen has the banner, which a toast would cover.
+    if (wasConnected && status === 'lost' && !store.getState().live.screen) {
+      showNotice('Remote lost');
+    }
+    wasConnected = status === 'connected';
+  });
+}
+
+export const driveRemote = (store: AppStore, presses: Presses): Stop =>
+  stopAll([
+    followRadio(store),
+    followAdvertisements(store, presses),
+    followConnection(store, presses),
+    tellOfLoss(store),
+  ]);
