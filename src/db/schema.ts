@@ -45,6 +45,14 @@ export const intervals = sqliteTable(
   table => [index('intervalsByRoutine').on(table.routineId)],
 );
 
+/** Unsaved edits. A new routine has its id before it has a row, so this is no foreign key. */
+export const routineDrafts = sqliteTable('routineDrafts', {
+  routineId: text().primaryKey(),
+  name: text().notNull(),
+  items: text({ mode: 'json' }).$type<RoutineItem[]>().notNull(),
+  text: text(),
+});
+
 export const sessions = sqliteTable(
   'sessions',
   {

@@ -8,6 +8,7 @@ import {
 } from '@reduxjs/toolkit';
 import { athletesSlice } from './slices/athletes';
 import { displaysSlice } from './slices/displays';
+import { draftsSlice } from './slices/drafts';
 import { gesturesSlice } from './slices/gestures';
 import { liveSlice } from './slices/live';
 import { matchTimer } from './slices/match';
@@ -22,6 +23,7 @@ const reduceSlices = combineReducers({
   storage: storageSlice.reducer,
   settings: settingsSlice.reducer,
   routines: routinesSlice.reducer,
+  drafts: draftsSlice.reducer,
   athletes: athletesSlice.reducer,
   gestures: gesturesSlice.reducer,
   displays: displaysSlice.reducer,

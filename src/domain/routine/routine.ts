@@ -54,3 +54,8 @@ export interface Routine extends RoutineContent {
 
 export const countIntervals = (items: RoutineItem[]): number =>
   items.reduce((sum, item) => sum + (item.type === 'set' ? countIntervals(item.items) : 1), 0);
+
+const COPY_SUFFIX = ' copy';
+
+export const nameOfCopy = (name: string): string =>
+  [...name].slice(0, ROUTINE_LIMITS.nameLength - COPY_SUFFIX.length).join('') + COPY_SUFFIX;

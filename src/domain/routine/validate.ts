@@ -19,6 +19,7 @@ export interface RoutineProblem {
 }
 
 const STEP_RANGE = 'from 5 s to 60 min';
+export const NO_INTERVALS = 'Add at least one interval.';
 
 const fitsStep = (ms: number): boolean => ms >= LIMITS.minStepMs && ms <= LIMITS.maxStepMs;
 
@@ -80,7 +81,7 @@ export function itemProblems(items: RoutineItem[]): RoutineProblem[] {
   }
 
   items.forEach(item => check(item, []));
-  if (items.length === 0) report(null, 'items', 'Add at least one interval.');
+  if (items.length === 0) report(null, 'items', NO_INTERVALS);
   if (problems.length === 0 && totalMs(items) > LIMITS.maxTotalMs) {
     report(null, 'total', `The routine lasts ${formatDuration(totalMs(items))}; the most is 4 h.`);
   }

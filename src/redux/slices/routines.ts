@@ -1,18 +1,61 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { listRoutines, type RoutineHeading } from '../../db/repositories/routines';
+import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  findRoutine,
+  listRoutines,
+  putRoutine,
+  removeRoutine,
+  type RoutineHeading,
+} from '../../db/repositories/routines';
+import { nameOfCopy, type RoutineContent } from '../../domain/routine/routine';
 import type { AppThunk, RootState } from '../store';
+import { keepDraft } from './drafts';
+
+const without = (routines: RoutineHeading[], id: string): RoutineHeading[] =>
+  routines.filter(routine => routine.id !== id);
 
 export const routinesSlice = createSlice({
   name: 'routines',
   initialState: [] as RoutineHeading[],
   reducers: {
     loaded: (_, { payload }: PayloadAction<RoutineHeading[]>) => payload,
+    saved: (routines, { payload }: PayloadAction<RoutineHeading>) => [
+      payload,
+      ...without(routines, payload.id),
+    ],
+    removed: (routines, { payload }: PayloadAction<string>) => without(routines, payload),
   },
 });
+
+const { loaded, saved, removed } = routinesSlice.actions;
 
 /** Most recently changed first. */
 export const selectRoutines = (root: RootState): RoutineHeading[] => root.routines;
 
 export const loadRoutines = (): AppThunk<Promise<void>> => async dispatch => {
-  dispatch(routinesSlice.actions.loaded(await listRoutines()));
+  dispatch(loaded(await listRoutines()));
 };
+
+export const saveRoutine =
+  (id: string, { name, items }: RoutineContent): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const updatedAt = Date.now();
+    const createdAt = getState().routines.find(each => each.id === id)?.createdAt ?? updatedAt;
+    dispatch(saved(await putRoutine({ id, name: name.trim(), items, createdAt, updatedAt })));
+    dispatch(keepDraft(id, null));
+  };
+
+export const duplicateRoutine =
+  (id: string): AppThunk<Promise<void>> =>
+  async dispatch => {
+    const original = await findRoutine(id);
+    if (!original) return;
+    await dispatch(saveRoutine(nanoid(), { ...original, name: nameOfCopy(original.name) }));
+  };
+
+export const deleteRoutine =
+  (id: string): AppThunk<Promise<void>> =>
+  async dispatch => {
+    await removeRoutine(id);
+    dispatch(removed(id));
+    dispatch(keepDraft(id, null));
+  };

@@ -6,6 +6,7 @@ import { eraseStoredValues } from '../../services/storage/storedValue';
 import type { AppThunk } from '../store';
 import { loadAthletes } from './athletes';
 import { loadDisplays } from './displays';
+import { loadDrafts } from './drafts';
 import { loadGestures } from './gestures';
 import { loadMatch } from './match';
 import { loadPractice } from './practice';
@@ -21,6 +22,7 @@ export type StorageState =
 
 const LOADERS = [
   loadRoutines,
+  loadDrafts,
   loadGestures,
   loadPractice,
   loadMatch,

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
@@ -22,16 +23,15 @@ interface PromptProps {
   title: string;
   detail: string;
   icon: LucideIcon;
-  route: 'RoutineEditor' | 'LiveSession' | 'LiveMatch';
+  onPress(): void;
 }
 
-function Prompt({ title, detail, icon, route }: PromptProps): ReactElement {
-  const navigation = useNavigation();
+function Prompt({ title, detail, icon, onPress }: PromptProps): ReactElement {
   return (
     <TappableCard
       label={title}
       accessibilityHint={detail}
-      onPress={() => navigation.navigate(route)}
+      onPress={onPress}
       style={[layout.wideRow, useStyles().prompt]}
     >
       <IconSquare icon={icon} tone="blue" />
@@ -61,23 +61,45 @@ function matchDetail(root: RootState): string | null {
   return `${running ? 'Running' : 'Stopped'} · Period ${period} · ${score.home}–${score.away}`;
 }
 
-/** What to do next: go back to a clock that is under way, or make a first routine. */
+/** What to do next: go back to a clock or a draft, or make a first routine. */
 export function Prompts(): ReactElement {
+  const { navigate } = useNavigation();
   const practice = useAppSelector(practiceDetail);
   const match = useAppSelector(matchDetail);
+  const draftId = useAppSelector(root => Object.keys(root.drafts).at(-1));
   const firstRun = useAppSelector(root => selectRoutines(root).length === 0);
   return (
     <>
       {practice && (
-        <Prompt title="Resume practice" detail={practice} icon={Play} route="LiveSession" />
+        <Prompt
+          title="Resume practice"
+          detail={practice}
+          icon={Play}
+          onPress={() => navigate('LiveSession')}
+        />
       )}
-      {match && <Prompt title="Resume match" detail={match} icon={Play} route="LiveMatch" />}
-      {firstRun && !practice && !match && (
+      {match && (
+        <Prompt
+          title="Resume match"
+          detail={match}
+          icon={Play}
+          onPress={() => navigate('LiveMatch')}
+        />
+      )}
+      {draftId && (
+        <Prompt
+          title="Continue editing"
+          detail="A routine has unsaved changes."
+          icon={Pencil}
+          onPress={() => navigate('RoutineEditor', { routineId: draftId })}
+        />
+      )}
+      {firstRun && !practice && !match && !draftId && (
         <Prompt
           title="Create your first routine"
           detail="Then run it with a flick."
           icon={Plus}
-          route="RoutineEditor"
+          onPress={() => navigate('RoutineEditor')}
         />
       )}
     </>

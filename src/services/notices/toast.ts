@@ -21,6 +21,10 @@ export function showNotice(text: string, action?: ToastAction): void {
   Toast.show({ type: 'notice', text1: text, props: { action }, visibilityTime });
 }
 
+export function hideNotice(): void {
+  if (!failureShowing) Toast.hide();
+}
+
 /** Stays until it is answered or closed. */
 export function showFailure(text: string, action: ToastAction): void {
   failureShowing = true;

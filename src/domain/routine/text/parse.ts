@@ -64,23 +64,26 @@ function firstLimitProblem({ items, lines }: ItemsReading): TextProblem | null {
   return null;
 }
 
-function firstProblem(reading: ReturnType<typeof readText>): TextProblem | null {
+function firstProblem(
+  reading: ReturnType<typeof readText>,
+  mayBeEmpty: boolean,
+): TextProblem | null {
   const { name, nameLine, items, unclear } = reading;
   const ofName = name.trim() ? nameProblem(name) : null;
   if (ofName) return { line: nameLine, cause: ofName };
   const ofLimits = firstLimitProblem(reading);
   if (ofLimits) return ofLimits;
   if (unclear) return { line: unclear.line, cause: unclear.message };
-  if (items.length > 0) return null;
+  if (items.length > 0 || mayBeEmpty) return null;
   const cause = 'There is no interval with a duration. Add one, like “0:30 eggbeater”.';
   return { line: nameLine || 1, cause };
 }
 
 /** Reads a practice as a coach writes it, or names the first line that is unclear. */
-export function parseRoutine(text: string): ParseResult {
+export function parseRoutine(text: string, { mayBeEmpty = false } = {}): ParseResult {
   if (text.length > MAX_TEXT_LENGTH) return { ok: false, ...TOO_LONG };
   const reading = readText(text);
-  const problem = firstProblem(reading);
+  const problem = firstProblem(reading, mayBeEmpty);
   if (problem) return { ok: false, ...problem };
   return { ok: true, routine: { name: reading.name, items: reading.items } };
 }

@@ -31,7 +31,7 @@ function printInterval(interval: Interval): string {
 }
 
 /** "1:00 between rounds" and "minus 5s each round", for those that the set has. */
-export function setOptionPhrases({
+function setOptionPhrases({
   restBetweenMs,
   changePerRoundMs,
 }: Pick<IntervalSet, 'restBetweenMs' | 'changePerRoundMs'>): string[] {
@@ -52,13 +52,7 @@ function itemLines(item: RoutineItem): string[] {
   ];
 }
 
-export const printItems = (items: RoutineItem[]): string => items.flatMap(itemLines).join('\n');
-
-/** Puts the name above the text of a routine's items. */
-export function withTitle(name: string, itemsText: string): string {
-  if (name === '') return itemsText;
-  return `${readText(name).name === name ? name : quote(name)}\n\n${itemsText}`;
+export function printRoutine({ name, items }: RoutineContent): string {
+  const title = name === '' ? [] : [readText(name).name === name ? name : quote(name), ''];
+  return [...title, ...items.flatMap(itemLines)].join('\n');
 }
-
-export const printRoutine = ({ name, items }: RoutineContent): string =>
-  withTitle(name, printItems(items));

@@ -96,6 +96,13 @@ CREATE TABLE `remoteButtons` (
 	`longAction` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `routineDrafts` (
+	`routineId` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`items` text NOT NULL,
+	`text` text
+);
+--> statement-breakpoint
 CREATE TABLE `routines` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { isUnderWay } from '../domain/practice/practice';
-import { useAppDispatch } from '../hooks/useStore';
-import { openPractice, practiceTimer } from '../redux/slices/practice';
-import { attempt } from '../services/notices/retry';
-import type { Ask } from './useAsk';
+import { isUnderWay } from '../../domain/practice/practice';
+import { useAppDispatch } from '../../hooks/useStore';
+import { openPractice, practiceTimer } from '../../redux/slices/practice';
+import { attempt } from '../../services/notices/retry';
+import type { Ask } from '../../components/useAsk';
 
 /** Opens a routine in the Live Session, asking first if that would end another practice. */
 export function useStartPractice(ask: Ask): (routineId: string) => Promise<void> {

@@ -1,0 +1,41 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { listDrafts, putDraft, removeDraft } from '../../db/repositories/drafts';
+import type { Draft } from '../../domain/routine/draft/draft';
+import { attempt } from '../../services/notices/retry';
+import type { AppThunk, RootState } from '../store';
+
+/** By the id of their routines. */
+type Drafts = Partial<Record<string, Draft>>;
+
+export const draftsSlice = createSlice({
+  name: 'drafts',
+  initialState: {} as Drafts,
+  reducers: {
+    kept: (drafts, { payload }: PayloadAction<Drafts>) => ({ ...drafts, ...payload }),
+    dropped(drafts, { payload }: PayloadAction<string>) {
+      delete drafts[payload];
+    },
+  },
+});
+
+const { kept, dropped } = draftsSlice.actions;
+
+/** The id of a routine that was begun and never saved. */
+export const selectUnsavedRoutineId = ({ drafts, routines }: RootState): string | undefined =>
+  Object.keys(drafts).find(id => !routines.some(routine => routine.id === id));
+
+export const loadDrafts = (): AppThunk<Promise<void>> => async dispatch => {
+  dispatch(kept(await listDrafts()));
+};
+
+/** Stores the edits as they are made, so that they outlive the app. Null drops them. */
+export const keepDraft =
+  (routineId: string, draft: Draft | null): AppThunk =>
+  (dispatch, getState) => {
+    if (!draft && !getState().drafts[routineId]) return;
+    dispatch(draft ? kept({ [routineId]: draft }) : dropped(routineId));
+    void attempt('keep the draft', () => {
+      const latest = getState().drafts[routineId];
+      return latest ? putDraft(routineId, latest) : removeDraft(routineId);
+    });
+  };
