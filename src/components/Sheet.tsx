@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE } from '../constants/theme';
 import { themedStyles } from '../hooks/useTheme';
-import { showFailures } from '../services/notices/retry';
+import { moveToastToTop } from '../services/notices/toast';
 import { AppText } from './AppText';
 import { layout } from './layout';
 import { ToastHost } from './ToastHost';
@@ -19,10 +19,9 @@ export interface SheetProps {
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  // A modal covers the app's toast and has its own, so a failure moves in and out with it.
   useEffect(() => {
-    showFailures();
-    return () => void Promise.resolve().then(showFailures);
+    moveToastToTop();
+    return () => void Promise.resolve().then(moveToastToTop);
   }, []);
 
   return (

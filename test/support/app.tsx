@@ -1,9 +1,11 @@
 // The whole app, on real SQLite and the real detector. Only the hardware and the clock are fake.
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import App from '../../App';
 import { closeDatabase } from '../../src/db/client';
 import { createStore } from '../../src/redux/store';
 import { withdrawAllRetries } from '../../src/services/notices/retry';
+import { hideToast } from '../../src/services/notices/toast';
 import { refuseStorageWrites, storedItems } from '../fakes/async-storage';
 import { refuseDatabaseWrites, removeDatabase } from '../fakes/op-sqlite';
 import { vibrations } from '../fakes/react-native-haptic-feedback';
@@ -19,6 +21,17 @@ let mounted = null;
 /** Lets time pass, and whatever it sets off finish. */
 export const wait = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
 
+/** The screen goes off and the device sleeps: only the time of day moves, and no timer fires. */
+export async function sleep(ms) {
+  const { calls, results } = AppState.addEventListener.mock;
+  const listening = calls.filter((_, index) => results[index].value.remove.mock.calls.length === 0);
+  const become = state => act(() => listening.forEach(([, listener]) => listener(state)));
+  become('background');
+  jest.setSystemTime(Date.now() + ms);
+  become('active');
+  await wait();
+}
+
 export async function launch() {
   const store = createStore();
   mounted = render(<App store={store} />);
@@ -31,6 +44,7 @@ export async function kill() {
   mounted?.unmount();
   mounted = null;
   withdrawAllRetries();
+  hideToast();
   await closeDatabase();
 }
 

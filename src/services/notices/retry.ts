@@ -8,9 +8,7 @@ function retryAll(): void {
   retries.forEach(retry => retry());
 }
 
-/** Shows every open failure again, as when the sheet that held the toast has closed. */
-export function showFailures(): void {
-  if (failed.size === 0) return;
+function showFailures(): void {
   const tasks = [...failed.keys()].join(', or ');
   showFailure(`Could not ${tasks}.`, { label: 'Retry', onPress: retryAll });
 }

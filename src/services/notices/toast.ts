@@ -1,4 +1,4 @@
-import Toast from 'react-native-toast-message';
+import Toast, { type ToastShowParams } from 'react-native-toast-message';
 
 export interface ToastAction {
   label: string;
@@ -12,26 +12,32 @@ export interface ToastDetails {
 const NOTICE_MS = 2500;
 const WITH_ACTION_MS = 6000;
 
-/** While a failure shows, passing notices would hide its Retry. */
-let failureShowing = false;
+let current: ToastShowParams | null = null;
+let expiry: ReturnType<typeof setTimeout> | undefined;
+
+function show(toast: ToastShowParams | null): void {
+  clearTimeout(expiry);
+  current = toast;
+  if (toast) Toast.show({ ...toast, autoHide: false });
+  else Toast.hide();
+}
+
+/** A sheet covers the app's toast host and has its own, so the toast moves in and out with it. */
+export const moveToastToTop = (): void => show(current);
+
+export const hideToast = (): void => show(null);
 
 export function showNotice(text: string, action?: ToastAction): void {
-  if (failureShowing) return;
-  const visibilityTime = action ? WITH_ACTION_MS : NOTICE_MS;
-  Toast.show({ type: 'notice', text1: text, props: { action }, visibilityTime });
+  // A passing notice would hide the failure's Retry.
+  if (current?.type === 'failure') return;
+  show({ type: 'notice', text1: text, props: { action } });
+  expiry = setTimeout(hideToast, action ? WITH_ACTION_MS : NOTICE_MS);
 }
 
 export function hideNotice(): void {
-  if (!failureShowing) Toast.hide();
+  if (current?.type === 'notice') hideToast();
 }
 
 /** Stays until it is answered or closed. */
-export function showFailure(text: string, action: ToastAction): void {
-  failureShowing = true;
-  Toast.show({ type: 'failure', text1: text, props: { action }, autoHide: false });
-}
-
-export function hideToast(): void {
-  failureShowing = false;
-  Toast.hide();
-}
+export const showFailure = (text: string, action: ToastAction): void =>
+  show({ type: 'failure', text1: text, props: { action } });
