@@ -21,6 +21,8 @@ export interface TimerControls {
   select(root: RootState): Stamped | null;
   isRunning(root: RootState): boolean;
   canUndo(root: RootState): boolean;
+  /** The stamp of the command that undo would take back. */
+  lastCommandAt(root: RootState): number | undefined;
   cueAfter(root: RootState, at: number): DueCue | null;
   /** Brings `current` up to the present, past a boundary. */
   catchUp(): AppThunk;
@@ -95,6 +97,7 @@ export function createLiveTimer<State extends Stamped, Command>(
       return slice !== null && machine.isRunning(slice.current);
     },
     canUndo: root => Boolean(sliceOf(root)?.journal.entries.length),
+    lastCommandAt: root => sliceOf(root)?.journal.entries.at(-1)?.at,
     cueAfter(root, at) {
       const slice = sliceOf(root);
       return slice && cueAfter(machine, slice.journal, at);

@@ -37,10 +37,7 @@ export function WetLock({
   }, []);
 
   return (
-    <View
-      accessibilityViewIsModal
-      style={[styles.cover, { paddingBottom: bottom, paddingRight: right }]}
-    >
+    <View style={[styles.cover, { paddingBottom: bottom, paddingRight: right }]}>
       <Tappable
         label="Hold to unlock"
         delayLongPress={HOLD_MS}

@@ -25,8 +25,8 @@ export const practiceTimer: LiveTimer<Practice, PracticeCommand> = createLiveTim
 
 /** Whether the last command finished the practice, so that undoing it would bring it back. */
 export function selectCutShort(root: RootState): boolean {
-  const last = root.practice?.journal.entries.at(-1);
-  return last !== undefined && practiceTimer.selectAt(root, last.at)?.phase === 'finished';
+  const at = practiceTimer.lastCommandAt(root);
+  return at !== undefined && practiceTimer.selectAt(root, at)?.phase === 'finished';
 }
 
 export const startPractice = (): AppThunk => (dispatch, getState) => {

@@ -3,13 +3,13 @@ import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import Square from 'lucide-react-native/icons/square';
 import TimerReset from 'lucide-react-native/icons/timer-reset';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, IconButton } from '../../components/Button';
+import { Button } from '../../components/Button';
 import { layout } from '../../components/layout';
 import { LiveButton } from '../../components/live/LiveButton';
 import { LiveControls } from '../../components/live/LiveControls';
+import { UndoButton } from '../../components/live/UndoButton';
 import {
   TEAM_NAMES,
   TEAMS,
@@ -114,12 +114,7 @@ export function TimeoutsAndUndo({ match }: { match: Match }): ReactElement {
   return (
     <View style={layout.row}>
       {home}
-      <IconButton
-        label="Undo"
-        icon={Undo2}
-        disabled={!useAppSelector(matchTimer.canUndo)}
-        onPress={() => dispatch(matchTimer.undo())}
-      />
+      <UndoButton timer={matchTimer} small />
       {away}
     </View>
   );
