@@ -11,6 +11,7 @@ export const useStyles = themedStyles(colors => ({
   },
   running: { backgroundColor: colors.tones.amber.soft, borderColor: colors.tones.amber.strong },
   stopped: { backgroundColor: colors.card, borderColor: colors.outline, borderStyle: 'dashed' },
+  facts: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACE.md },
   modes: { flexDirection: 'row', gap: SPACE.xs },
   mode: {
     flexGrow: 1,

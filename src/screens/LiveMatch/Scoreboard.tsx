@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { layout } from '../../components/layout';
 import { liveSizeFor } from '../../components/live/Digits';
+import { useLandscape } from '../../components/live/LiveFrame';
 import { Tappable } from '../../components/Tappable';
 import { SPACE } from '../../constants/theme';
 import { MATCH_MODES, MODE_NAMES, type Match } from '../../domain/match/match';
@@ -12,6 +13,8 @@ import { useColors } from '../../hooks/useTheme';
 import { matchTimer } from '../../redux/slices/match';
 import { useStyles } from './LiveMatchScreen.styles';
 import { ModeFigure, widestText } from './ModeFigure';
+
+const OTHER_CLOCK_SIZE = 72;
 
 /** Every figure at once. A tap makes one the active mode, which is then shown large. */
 export function ModeSwitcher({ match }: { match: Match }): ReactElement {
@@ -48,14 +51,19 @@ export function ActiveFigure({ match }: { match: Match }): ReactElement {
   const { width, height, onLayout } = useBoxSize();
   const precision = useAppSelector(root => root.settings.clockPrecision);
   const { period, rules, running, finished, mode } = match;
+  const landscape = useLandscape();
+  const otherClock = mode === 'gameTime' ? 'shotClock' : 'gameTime';
   const size = liveSizeFor(widestText(match, precision), width - SPACE.sm, height - SPACE.sm);
   return (
     <View style={[styles.panel, running ? styles.running : styles.stopped]}>
-      <AppText variant="label" centred maxFontSizeMultiplier={1.15}>
-        {finished
-          ? 'Match finished'
-          : `Period ${period}/${rules.periods} · ${running ? 'Running' : 'Stopped'}`}
-      </AppText>
+      <View style={styles.facts}>
+        <AppText variant="label" maxFontSizeMultiplier={1.15} style={layout.fill}>
+          {finished
+            ? 'Match finished'
+            : `Period ${period}/${rules.periods} · ${running ? 'Running' : 'Stopped'}`}
+        </AppText>
+        {!landscape && <ModeFigure match={match} mode={otherClock} size={OTHER_CLOCK_SIZE} />}
+      </View>
       <View onLayout={onLayout} style={[layout.fill, layout.centre]}>
         <ModeFigure testID="time" match={match} mode={mode} precision={precision} size={size} />
       </View>
