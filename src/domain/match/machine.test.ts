@@ -1,0 +1,121 @@
+import fc from 'fast-check';
+import { cueAfter, record, stateAt, withoutLast } from '../timer/journal';
+import { commandFor, matchMachine as machine } from './machine';
+import { MATCH_MODES, newMatch, TEAMS, visibleShotMs } from './match';
+
+const rules = {
+  periodLengthMs: 60_000,
+  periods: 2,
+  shotClockMs: 30_000,
+  shortShotClockMs: 20_000,
+  timeouts: 2,
+};
+const match = (fields = {}) => ({
+  ...newMatch({ id: 'm', at: 0, startedAt: 0, rules }),
+  ...fields,
+});
+const running = fields => match({ running: true, ...fields });
+
+test('the shot clock at zero stops the game clock on that millisecond, and restarts full', () => {
+  const stopped = machine.advance(running({ shotMs: 3000 }), 9000);
+  expect(stopped).toMatchObject({ running: false, shotMs: 0, gameMs: 57_000 });
+  expect(machine.apply(stopped, { type: 'start' }).shotMs).toBe(30_000);
+});
+
+test('the shot clock is blank while it exceeds the game clock', () => {
+  const shown = [30_001, 30_000, 29_999].map(gameMs => visibleShotMs(match({ gameMs })));
+  expect(shown).toEqual([30_000, 30_000, null]);
+});
+
+test('a period ends stopped, with fresh clocks; the last one finishes the match', () => {
+  const ending = { gameMs: 2000, shotMs: 12_000 };
+  expect(machine.advance(running(ending), 5000)).toMatchObject({
+    period: 2,
+    running: false,
+    gameMs: 60_000,
+    shotMs: 30_000,
+    finished: false,
+  });
+  const over = machine.advance(running({ ...ending, period: 2 }), 5000);
+  expect(over).toMatchObject({ period: 2, gameMs: 0, finished: true });
+  expect(machine.apply(over, { type: 'start' })).toBe(over);
+});
+
+test('a stop that is undone in mid-second leaves the clocks in step', () => {
+  const stopped = record(
+    machine,
+    { base: running(), entries: [] },
+    { at: 4321, command: { type: 'stop' } },
+  );
+  expect(stateAt(machine, withoutLast(stopped), 6789)).toMatchObject({
+    gameMs: 53_211,
+    shotMs: 23_211,
+  });
+});
+
+test.each([
+  ['gameTime', false, 'start', 'resetShot', 'start'],
+  ['shotClock', true, 'stop', 'resetShot', 'stop'],
+  ['currentTime', false, 'start', 'resetShot', 'start'],
+  ['score', true, 'stop', 'resetShot', 'stop'],
+  ['score', false, 'home', 'away', 'start'],
+])(
+  'in %s mode (running: %s) a flick is %s, a double %s and the remote %s',
+  (mode, runs, ...wanted) => {
+    const commands = ['flick', 'doubleFlick', 'toggle'].map(action =>
+      commandFor(action, match({ mode, running: runs })),
+    );
+    expect(commands.map(command => command.team ?? command.type)).toEqual(wanted);
+  },
+);
+
+const team = fc.constantFrom(...TEAMS);
+const anyCommand = fc.oneof(
+  {
+    weight: 5,
+    arbitrary: fc.record({
+      type: fc.constantFrom('start', 'start', 'stop', 'resetShot', 'resetShortShot', 'undo'),
+    }),
+  },
+  fc.record({ type: fc.constant('score'), team, by: fc.constantFrom(1, -1) }),
+  fc.record({ type: fc.constant('timeout'), team }),
+  fc.record({ type: fc.constant('mode'), mode: fc.constantFrom(...MATCH_MODES) }),
+);
+const within = (value, max) => Number.isInteger(value) && value >= 0 && value <= max;
+
+test('the clock rules hold under any order of commands', () => {
+  const move = fc.tuple(fc.nat(15_000), fc.nat(800), anyCommand);
+  fc.assert(
+    fc.property(fc.array(move, { maxLength: 80, size: 'max' }), moves => {
+      let journal = { base: match({ score: { home: 98, away: 1 } }), entries: [] };
+      let now = 0;
+      for (const [waitMs, lateMs, command] of moves) {
+        const horn = cueAfter(machine, journal, now);
+        const [before, after] = [now, now + waitMs].map(at => stateAt(machine, journal, at));
+        now += waitMs;
+        const playedMs = before.running ? Math.min(waitMs, before.gameMs, before.shotMs) : 0;
+        const periodOver = playedMs === before.gameMs;
+        const fresh = periodOver && before.period < rules.periods;
+        expect(after).toMatchObject({
+          gameMs: fresh ? 60_000 : before.gameMs - playedMs,
+          shotMs: fresh ? 30_000 : before.shotMs - playedMs,
+          period: before.period + Number(fresh),
+          finished: periodOver && !fresh,
+          running: before.running && horn.at > now,
+        });
+        expect([
+          within(after.gameMs, 60_000),
+          within(visibleShotMs(after) ?? 0, after.gameMs),
+          ...TEAMS.map(
+            side => within(after.score[side], 99) && within(after.timeoutsLeft[side], 2),
+          ),
+        ]).not.toContain(false);
+        journal =
+          command.type === 'undo'
+            ? withoutLast(journal)
+            : record(machine, journal, { at: now - lateMs, command });
+      }
+    }),
+    { seed: 5, numRuns: 120 },
+  );
+});
