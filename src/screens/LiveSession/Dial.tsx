@@ -28,7 +28,7 @@ const useShareLeft = ({ reading, lengthMs }: ProgressProps): number =>
 function Bar(props: ProgressProps): ReactElement {
   const width = `${useShareLeft(props) * 100}%` as const;
   return (
-    <View style={useStyles().bar}>
+    <View testID="progress" style={useStyles().bar}>
       <View style={[layout.fill, { width, backgroundColor: props.color }]} />
     </View>
   );
@@ -44,7 +44,7 @@ function Ring({ size, ...props }: ProgressProps & { size: number }): ReactElemen
   };
   const around = 2 * Math.PI * circle.r;
   return (
-    <Svg aria-hidden width={size} height={size} style={useStyles().ring}>
+    <Svg testID="progress" aria-hidden width={size} height={size} style={useStyles().ring}>
       <Circle {...circle} stroke={useColors().track} />
       <Circle
         {...circle}

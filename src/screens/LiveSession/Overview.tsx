@@ -31,14 +31,22 @@ function PlayedPart({ practice }: { practice: Practice }): ReactElement {
   const step = currentStep(practice);
   const positionMs = endOf(step) - (step.durationMs * useRemainingMs(practice)) / practice.lengthMs;
   return (
-    <View style={[useStyles().played, { width: `${(100 * positionMs) / plannedMs(practice)}%` }]} />
+    <View
+      testID="played"
+      style={[useStyles().played, { width: `${(100 * positionMs) / plannedMs(practice)}%` }]}
+    />
   );
 }
 
 function TimeLeft({ practice }: { practice: Practice }): ReactElement {
   const leftMs = timeLeftMs({ ...practice, remainingMs: useRemainingMs(practice) });
   return (
-    <AppText variant="figure" maxFontSizeMultiplier={1.15} style={useStyles().timeLeft}>
+    <AppText
+      testID="timeLeft"
+      variant="figure"
+      maxFontSizeMultiplier={1.15}
+      style={useStyles().timeLeft}
+    >
       {`${formatDuration(leftMs)} left`}
     </AppText>
   );
