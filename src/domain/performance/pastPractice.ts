@@ -1,0 +1,2 @@
+export const pastPracticeTitle = (routineName: string, routineId: string | null): string =>
+  routineId === null ? `${routineName} (deleted routine)` : routineName;

@@ -1,0 +1,84 @@
+import { formatElapsed } from '../time/format';
+import { HOUR, MINUTE, SECOND } from '../time/units';
+import { plainText, type Parsed } from './typed';
+
+/** Every recorded time is under this. */
+export const TIME_LIMIT_MS = HOUR;
+
+/** Each captures minutes, seconds and decimals. */
+const CLOCK_FORMS = [
+  /^(\d*):(\d+)(?:[.,](\d*))?$/, // 1:05.3
+  /^(\d+)\.(\d\d)[.,](\d+)$/, // 1.05.3
+  /^(?:(\d+)')?(\d+)(?:[.,"](\d*))?"?$/, // 65.3 and 1'05"3
+];
+const WITH_UNITS =
+  /^(?:(\d+) ?m(?:in(?:ute)?s?|(?= ?\d)) ?)?(?:(\d+)(?:[.,](\d+))? ?(?:s|sec(?:ond)?s?)?)?$/;
+
+const POOL_LENGTH_M = 25;
+/** Twice a world record's pace. */
+const IMPOSSIBLE_MS_PER_M = 200;
+
+/** `1:05.3`, with more decimals only where the time has them, so nothing is rounded away. */
+export function formatSwimTime(ms: number): string {
+  const decimals = String(ms % SECOND).padStart(3, '0');
+  return `${formatElapsed(ms, 'seconds')}.${decimals.replace(/0{1,2}$/, '')}`;
+}
+
+export function parseSwimTime(text: string, distanceM: number | null = null): Parsed<number> {
+  const plain = plainText(text)
+    .replace(/''/g, '"')
+    .replace(/ ?([:.,'"]) ?/g, '$1');
+  if (plain === '') return { problem: 'Enter a time, such as 1:05.3.' };
+  if (/^\d+:\d+:\d/.test(plain)) {
+    return { problem: 'Two colons could mean hours. Put a point before the tenths: 1:05.3.' };
+  }
+  const onClock = CLOCK_FORMS.map(form => form.exec(plain)).find(Boolean);
+  const match = onClock ?? WITH_UNITS.exec(plain);
+  if (!match) return { problem: 'That is not a time. Type it as 1:05.3 or 65.3.' };
+
+  const [, minutes = '', seconds = '', decimals = ''] = match;
+  if (minutes && (Number(seconds) > 59 || (onClock && seconds.length !== 2))) {
+    return { problem: 'After the minutes, seconds run from 00 to 59.' };
+  }
+  if (decimals.length > 3) return { problem: 'A time has at most three decimals.' };
+
+  const ms = Number(minutes) * MINUTE + Number(seconds) * SECOND + Number(decimals.padEnd(3, '0'));
+  if (ms === 0) return { problem: 'A time must be more than zero.' };
+  if (ms >= TIME_LIMIT_MS) return { problem: 'A time must be under 60 min.' };
+
+  const tooFast = distanceM && distanceM >= POOL_LENGTH_M && ms < distanceM * IMPOSSIBLE_MS_PER_M;
+  if (tooFast && /^[0-5]?\d[.,][0-5]\d$/.test(plain)) {
+    const mend = `For minutes, type ${seconds}:${decimals}.`;
+    return { problem: `${plain} seconds is too fast for ${distanceM} m. ${mend}` };
+  }
+  return { value: ms };
+}
+
+export const formatSplits = (splitsMs: number[]): string => splitsMs.map(formatSwimTime).join(', ');
+
+// A comma with no space after it is a decimal mark, unless points already do that job.
+const splitPieces = (text: string): string[] =>
+  plainText(text)
+    .split(/,? |,$|[;/]/)
+    .flatMap(piece =>
+      piece.includes('.') && parseSwimTime(piece).problem ? piece.split(',') : piece,
+    )
+    .filter(Boolean);
+
+/** Splits count from the start, so each is later than the last and earlier than the finish. */
+export function parseSplits(text: string, finishMs: number): Parsed<number[]> {
+  const splitsMs: number[] = [];
+  for (const piece of splitPieces(text)) {
+    const which = `Split ${splitsMs.length + 1}`;
+    const { value, problem } = parseSwimTime(piece);
+    if (value === undefined) return { problem: `${which}: ${problem}` };
+    if (value <= (splitsMs.at(-1) ?? 0)) {
+      return {
+        problem: `${which} must be later than the one before: splits count from the start.`,
+      };
+    }
+    if (value >= finishMs) return { problem: `${which} must be earlier than the finish time.` };
+    splitsMs.push(value);
+  }
+  return { value: splitsMs };
+}
