@@ -12,7 +12,7 @@ export interface SavedPractice {
 
 export type SessionHeading = Pick<
   typeof sessions.$inferSelect,
-  'id' | 'routineId' | 'routineName' | 'startedAt' | 'endedAt' | 'plannedMs'
+  'id' | 'routineId' | 'routineName' | 'startedAt' | 'endedAt'
 >;
 
 /** A practice that has not started, or was reset, has no row. */
@@ -90,7 +90,6 @@ export const listFinishedSessions = (limit: number): Promise<SessionHeading[]> =
         routineName: sessions.routineName,
         startedAt: sessions.startedAt,
         endedAt: sessions.endedAt,
-        plannedMs: sessions.plannedMs,
       })
       .from(sessions)
       .where(eq(sessions.state, 'finished'))
