@@ -1,6 +1,101 @@
-import type { ReactElement } from 'react';
+import { nanoid } from '@reduxjs/toolkit';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { SectionTitle } from '../../components/Group';
 import { Screen } from '../../components/Screen';
+import { Select } from '../../components/Select';
+import { drillOption } from '../../components/times/DrillFields';
+import { RowList } from '../../components/times/RowList';
+import type { ScreenProps } from '../../constants/routes';
+import type { Athlete } from '../../domain/performance/athlete';
+import { drillKey } from '../../domain/performance/drill';
+import type { RecordDraft } from '../../domain/performance/record';
+import { countOf } from '../../domain/performance/typed';
+import { useHistory, type HistoryControls } from '../../hooks/useHistory';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectAthlete } from '../../redux/slices/athletes';
+import { RecordRow } from './RecordRow';
+import { RecordSheet } from './RecordSheet';
+import { TrendCard } from './TrendCard';
 
-export function AthleteHistoryScreen(): ReactElement {
-  return <Screen title="History">{null}</Screen>;
+function Overview({
+  history,
+  showDrill,
+}: Pick<HistoryControls, 'history' | 'showDrill'>): ReactElement {
+  if (!history) {
+    return (
+      <EmptyState
+        icon={ChartLine}
+        title="No times yet"
+        detail="Time a swim with the stopwatch, or add a time here."
+      />
+    );
+  }
+  return (
+    <>
+      <Select
+        label="Times for"
+        options={history.drills.map(drillOption)}
+        value={drillKey(history.drill)}
+        onChange={showDrill}
+      />
+      <TrendCard trend={history.trend} />
+      <SectionTitle>{countOf(history.trend.timesMs.length, 'time')}</SectionTitle>
+    </>
+  );
+}
+
+const subtitleOf = ({ capNumber, archived }: Athlete): string =>
+  [capNumber && `Cap ${capNumber}`, archived && 'Deleted, records kept']
+    .filter(Boolean)
+    .join(' · ');
+
+export function AthleteHistoryScreen({
+  route,
+}: ScreenProps<'AthleteHistory'>): ReactElement | null {
+  const { athleteId } = route.params;
+  const athlete = useAppSelector(root => selectAthlete(root, athleteId));
+  const { history, showDrill, showMore, ...edits } = useHistory(athleteId);
+  const [draft, setDraft] = useState<RecordDraft | null>(null);
+  if (!athlete) return null;
+
+  function addTime(): void {
+    const drill = history?.drill ?? null;
+    setDraft({
+      id: nanoid(),
+      athleteId,
+      drill,
+      timeMs: null,
+      splitsMs: [],
+      recordedAt: Date.now(),
+    });
+  }
+
+  return (
+    <Screen
+      title={athlete.name}
+      subtitle={subtitleOf(athlete)}
+      scroll={false}
+      footer={<Button label="Add time" icon={Plus} onPress={addTime} />}
+    >
+      {history !== undefined && (
+        <RowList
+          rows={history?.records ?? []}
+          header={<Overview history={history} showDrill={showDrill} />}
+          renderRow={record => (
+            <RecordRow
+              record={record}
+              best={record.timeMs === history?.trend.bestMs}
+              onOpen={setDraft}
+            />
+          )}
+          onEndReached={showMore}
+        />
+      )}
+      {draft && <RecordSheet draft={draft} {...edits} onClose={() => setDraft(null)} />}
+    </Screen>
+  );
 }

@@ -1,6 +1,47 @@
-import type { ReactElement } from 'react';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { SectionTitle } from '../../components/Group';
 import { Screen } from '../../components/Screen';
+import { AthleteSheet } from '../../components/times/AthleteSheet';
+import { NoAthletes } from '../../components/times/NoAthletes';
+import { RowList } from '../../components/times/RowList';
+import type { Athlete } from '../../domain/performance/athlete';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectArchived, selectTeam } from '../../redux/slices/athletes';
+import { AthleteRow } from './AthleteRow';
+import { DeleteAthlete } from './DeleteAthlete';
 
 export function AthletesScreen(): ReactElement {
-  return <Screen title="Athletes">{null}</Screen>;
+  const team = useAppSelector(selectTeam);
+  const archived = useAppSelector(selectArchived);
+  const [editing, setEditing] = useState<Athlete | 'new' | null>(null);
+  const close = (): void => setEditing(null);
+
+  return (
+    <Screen
+      title="Athletes"
+      scroll={false}
+      footer={<Button label="Add athlete" icon={Plus} onPress={() => setEditing('new')} />}
+    >
+      <RowList
+        rows={[...team, ...archived]}
+        header={team.length === 0 && <NoAthletes />}
+        renderRow={athlete => (
+          <>
+            {athlete === archived[0] && <SectionTitle>Deleted, records kept</SectionTitle>}
+            <AthleteRow athlete={athlete} onEdit={setEditing} />
+          </>
+        )}
+      />
+      {editing === 'new' && <AthleteSheet onClose={close} />}
+      {editing && editing !== 'new' && (
+        <AthleteSheet
+          athlete={editing}
+          onClose={close}
+          extra={<DeleteAthlete athlete={editing} onDeleted={close} />}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,6 +1,66 @@
+import Timer from 'lucide-react-native/icons/timer';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Group, LinkRow, SectionTitle } from '../../components/Group';
 import { Screen } from '../../components/Screen';
+import { NO_ATHLETES } from '../../components/times/NoAthletes';
+import { RowList } from '../../components/times/RowList';
+import type { ScreenProps } from '../../constants/routes';
+import { hasFinished } from '../../domain/performance/stopwatch';
+import { countOf } from '../../domain/performance/typed';
+import { usePastPractices } from '../../hooks/usePastPractice';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectTeam } from '../../redux/slices/athletes';
+import { stopwatchTimer } from '../../redux/slices/stopwatch';
+import type { RootState } from '../../redux/store';
+import { PracticeRow } from './PracticeRow';
 
-export function PerformanceScreen(): ReactElement {
-  return <Screen title="Times">{null}</Screen>;
+function selectStopwatchHint(root: RootState): string {
+  if (stopwatchTimer.isRunning(root)) return 'Running';
+  const unsaved = stopwatchTimer.select(root)?.lanes.filter(hasFinished).length;
+  return unsaved ? `${countOf(unsaved, 'time')} not saved yet` : 'One start for several athletes';
+}
+
+export function PerformanceScreen({ navigation }: ScreenProps<'Performance'>): ReactElement {
+  const stopwatchHint = useAppSelector(selectStopwatchHint);
+  const teamSize = useAppSelector(root => selectTeam(root).length);
+  const { sessions, showMore } = usePastPractices();
+
+  return (
+    <Screen title="Performance" scroll={false}>
+      <RowList
+        rows={sessions ?? []}
+        renderRow={session => <PracticeRow {...session} />}
+        onEndReached={showMore}
+        header={
+          <>
+            <Group title="Swim times">
+              <LinkRow
+                label="Stopwatch"
+                hint={stopwatchHint}
+                icon={Timer}
+                tone="sky"
+                onPress={() => navigation.navigate('Stopwatch')}
+              />
+              <LinkRow
+                label="Athletes"
+                hint={teamSize ? `${countOf(teamSize, 'athlete')} and their times` : NO_ATHLETES}
+                icon={Users}
+                tone="violet"
+                onPress={() => navigation.navigate('Athletes')}
+              />
+            </Group>
+            <SectionTitle>Past practices</SectionTitle>
+            {sessions?.length === 0 && (
+              <Card>
+                <AppText muted>Finish a practice, and its summary is kept here.</AppText>
+              </Card>
+            )}
+          </>
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,112 @@
+import { button, launch, refuseWrites, screen, tap, type } from '../../../test/support/app';
+import { pick, storeAthletes, storedRecords, storeRecord } from '../../../test/support/times';
+import { NEW_DRILL } from '../../domain/performance/drill';
+
+const DAY_MS = 86_400_000;
+const FLY = { name: '50 m fly', distanceM: 50 };
+
+const rows = () =>
+  screen
+    .queryAllByRole('button', { name: /^\d+:\d\d\.\d+,/ })
+    .map(row => row.props.accessibilityLabel);
+
+async function open(...records) {
+  await storeAthletes('Ana');
+  for (const [index, fields] of records.entries()) {
+    await storeRecord(`r${index}`, { recordedAt: Date.now() - index * DAY_MS, ...fields });
+  }
+  await launch();
+  await tap('Times', 'Athletes', 'Ana');
+}
+
+test('another spelling joins the same drill, and a faster time takes the mark', async () => {
+  await open({});
+  await tap('Add time');
+  await pick('Drill', NEW_DRILL);
+  await type('Drill name', '100M Free');
+  await type('Time', '64,85');
+  expect(screen.getByText('Read as 1:04.85')).toBeOnTheScreen();
+  await type('Date', '2027-01-02');
+  await tap('Save');
+  expect(rows()).toEqual(['1:05.3, 5 Jan 2027', '1:04.85, 2 Jan 2027, best']);
+  expect(
+    screen.getByLabelText('Chart of 2 times, with the best, 1:04.85, marked'),
+  ).toBeOnTheScreen();
+});
+
+test('a tie marks both times, and dates the best by the first', async () => {
+  await open({}, { timeMs: 66_000 }, {});
+  expect(rows().filter(row => row.endsWith('best'))).toHaveLength(2);
+  expect(screen.getByText('3 Jan 2027, equalled once')).toBeOnTheScreen();
+});
+
+test('saving a record unchanged changes nothing', async () => {
+  await open(
+    {},
+    {
+      drill: { name: '100M FREE', distanceM: null },
+      timeMs: 65_347,
+      splitsMs: [1, 31_209],
+      recordedAt: +new Date(2026, 9, 25, 2, 30, 59, 999),
+    },
+  );
+  const before = await storedRecords();
+  await tap('1:05.347, 25 Oct 2026', 'Save');
+  expect(screen.queryByText('Edit time')).toBeNull();
+  expect(await storedRecords()).toEqual(before);
+});
+
+test('the history follows a record that moves to another drill', async () => {
+  await open({}, { timeMs: 33_000 }, { drill: FLY, timeMs: 34_000 });
+  await tap('0:33.0, 4 Jan 2027, best');
+  await pick('Drill', '50fly');
+  await tap('Save');
+  expect(rows()).toEqual(['0:33.0, 4 Jan 2027, best', '0:34.0, 3 Jan 2027']);
+  await pick('Times for', '100free');
+  expect(rows()).toEqual(['1:05.3, 5 Jan 2027, best']);
+});
+
+test('deleting a drill’s last time shows another drill, and then the empty state', async () => {
+  await open({}, { drill: FLY, timeMs: 34_000 });
+  await tap(rows()[0], 'Delete time', 'Delete');
+  expect(rows()).toEqual(['0:34.0, 4 Jan 2027, best']);
+  await tap(rows()[0], 'Delete time', 'Delete');
+  expect(screen.getByText('No times yet')).toBeOnTheScreen();
+});
+
+test('a refused form names every cause and saves nothing', async () => {
+  await open();
+  await tap('Add time');
+  await type('Time', '60:00');
+  await type('Splits, from the start (optional)', '30 20');
+  await type('Date', '6 Jan 2027');
+  await tap('Save');
+  for (const cause of [/drill a name/, /under 60 min/, /Split 2 must be later/, /not come yet/]) {
+    expect(screen.getByText(cause)).toBeOnTheScreen();
+  }
+  expect(await storedRecords()).toEqual([]);
+});
+
+test('a failed save keeps the edits, and Retry saves the form as it is by then', async () => {
+  await open({});
+  await tap('Add time');
+  await type('Time', '1:07');
+  refuseWrites(true);
+  await tap('Save');
+  expect(screen.getByText('Could not save the time.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Time')).toHaveDisplayValue('1:07');
+  await type('Time', '1:08');
+  refuseWrites(false);
+  await tap('Retry');
+  expect(rows()).toEqual(['1:08.0, 5 Jan 2027', '1:05.3, 5 Jan 2027, best']);
+});
+
+test('a failed delete that is given up leaves the time, and no Retry', async () => {
+  await open({});
+  refuseWrites(true);
+  await tap(rows()[0], 'Delete time', 'Delete');
+  expect(button('Retry')).toBeOnTheScreen();
+  await tap('Cancel');
+  expect(screen.queryByText('Retry')).toBeNull();
+  expect(await storedRecords()).toHaveLength(1);
+});

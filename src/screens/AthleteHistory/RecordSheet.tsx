@@ -1,0 +1,101 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { TextField } from '../../components/Field';
+import { DrillFields } from '../../components/times/DrillFields';
+import { FormSheet } from '../../components/times/FormSheet';
+import { useAsk } from '../../components/useAsk';
+import { checkRecord, recordFormOf, type RecordDraft } from '../../domain/performance/record';
+import { formatSwimTime, parseSwimTime } from '../../domain/performance/swimTime';
+import type { HistoryControls } from '../../hooks/useHistory';
+import { useKnownDrills } from '../../hooks/useKnownDrills';
+import { useSave } from '../../hooks/useSave';
+import { useTypedForm } from '../../hooks/useTypedForm';
+
+interface RecordSheetProps extends Pick<HistoryControls, 'save' | 'remove'> {
+  draft: RecordDraft;
+  onClose(): void;
+}
+
+// A number pad has no colon. Android lacks this keyboard, and shows its full one.
+const FIGURES = { keyboardType: 'numbers-and-punctuation', autoCorrect: false } as const;
+
+function DeleteRecord({ draft, remove, onClose }: RecordSheetProps): ReactElement {
+  const { ask, dialog } = useAsk();
+  const removeAndClose = useSave('delete the time', () => remove(draft.id).then(onClose));
+
+  async function askFirst(): Promise<void> {
+    const answer = await ask({
+      title: 'Delete this time?',
+      detail: 'It cannot be brought back.',
+      choices: [{ answer: 'delete', label: 'Delete', look: 'danger' }],
+    });
+    if (answer) await removeAndClose();
+  }
+
+  return (
+    <>
+      <Button label="Delete time" icon={Trash2} look="warning" onPress={askFirst} />
+      {dialog}
+    </>
+  );
+}
+
+export function RecordSheet(props: RecordSheetProps): ReactElement {
+  const { draft, save, onClose } = props;
+  const isNew = draft.timeMs === null;
+  const known = useKnownDrills(draft.drill);
+  const form = useTypedForm(recordFormOf(draft), typed =>
+    checkRecord(typed, draft, known, Date.now()),
+  );
+  const { fields, change, problems } = form;
+  const saveAndClose = useSave('save the time', async () => {
+    const record = form.submit();
+    if (!record) return;
+    await save(record);
+    onClose();
+  });
+  const typedMs = parseSwimTime(fields.time).value;
+  const readAs = typedMs && !problems.time ? formatSwimTime(typedMs) : fields.time;
+
+  return (
+    <FormSheet
+      title={isNew ? 'New time' : 'Edit time'}
+      changed={form.changed}
+      extra={!isNew && <DeleteRecord {...props} />}
+      onSave={saveAndClose}
+      onClose={onClose}
+    >
+      <DrillFields form={form} known={known} />
+      <TextField
+        {...FIGURES}
+        label="Time"
+        placeholder="m:ss.t"
+        value={fields.time}
+        error={problems.time}
+        onChangeText={time => change({ time })}
+        onSubmitEditing={saveAndClose}
+      />
+      {readAs !== fields.time && (
+        <AppText variant="caption" muted>
+          Read as {readAs}
+        </AppText>
+      )}
+      <TextField
+        {...FIGURES}
+        label="Splits, from the start (optional)"
+        value={fields.splits}
+        error={problems.splits}
+        onChangeText={splits => change({ splits })}
+      />
+      <TextField
+        {...FIGURES}
+        label="Date"
+        value={fields.date}
+        error={problems.date}
+        onChangeText={date => change({ date })}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,46 @@
+import { fireEvent } from '@testing-library/react-native';
+import { read } from '../../src/db/client';
+import { putAthlete } from '../../src/db/repositories/athletes';
+import { putRecord } from '../../src/db/repositories/records';
+import { performanceRecords } from '../../src/db/schema';
+import { choose, launch, screen, tap, type, wait } from './app';
+
+/** Before `launch`. Each one's id is their name. */
+export async function storeAthletes(...names) {
+  for (const name of names) await putAthlete({ id: name, name, capNumber: null, archived: false });
+}
+
+export const storeRecord = (id, fields = {}) =>
+  putRecord({
+    id,
+    athleteId: 'Ana',
+    drill: { name: '100 m free', distanceM: 100 },
+    timeMs: 65_300,
+    splitsMs: [],
+    recordedAt: Date.now(),
+    ...fields,
+  });
+
+/** Fastest first. */
+export const storedRecords = () =>
+  read(db => db.select().from(performanceRecords).orderBy(performanceRecords.timeMs));
+
+export async function pick(label, value) {
+  fireEvent(screen.getByLabelText(label), 'valueChange', value);
+  await wait();
+}
+
+/** Longer than a wet double tap. */
+export const pause = () => wait(1000);
+
+/** Launches the app and leaves it on the stopwatch, ready to time these athletes over 100 m free. */
+export async function setUpHeat(...names) {
+  await storeAthletes(...names);
+  const store = await launch();
+  await tap('Times', 'Stopwatch', 'Set up');
+  await type('Drill name', '100 m free');
+  for (const name of names) await choose(name, 'checkbox');
+  await tap('Done');
+  await pause();
+  return store;
+}
