@@ -41,6 +41,9 @@ test('the distance tells apart names that have no number', () => {
 
 test('a distance is taken from the name only where it is plain', () => {
   expect(checkDrill(form('100M Free'), []).value.distanceM).toBe(100);
+  expect(checkDrill(form('100 free'), []).value.distanceM).toBe(100);
+  expect(checkDrill(form('5 мин'), []).value.distanceM).toBe(null);
+  expect(checkDrill(form('100 yd free'), []).value.distanceM).toBe(null);
   expect(checkDrill(form('4x50 m free'), []).value.distanceM).toBe(null);
   expect(checkDrill(form('5 min swim'), []).value.distanceM).toBe(null);
   expect(checkDrill(form('4x50 m free', '200 m'), []).value.distanceM).toBe(200);

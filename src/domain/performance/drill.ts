@@ -19,6 +19,9 @@ export const NEW_DRILL = 'NEW';
 export const UNTOUCHED_DRILL_FORM: DrillForm = { choice: null, name: '', distance: '' };
 
 const MAX_DISTANCE_M = 10_000;
+/** A name's only number, before "m" or a stroke. */
+const ONE_DISTANCE =
+  /^\D*(\d+) ?(?:(?:m|met(?:er|re)s?|im)(?![^ ,])|free|crawl|back|breast|fly|butterfly|medley)\D*$/;
 
 /** "Free" over 50 m and over 100 m are two drills, so a name with no number gets its distance. */
 export const drillTitle = ({ name, distanceM }: Drill): string =>
@@ -48,7 +51,7 @@ export const chosenDrill = ({ choice }: DrillForm, known: Drill[]): Drill | unde
   choice === null ? known[0] : known.find(drill => drillKey(drill) === choice);
 
 function metresIn(name: string): number | null {
-  const metres = Number(/^\D*(\d+) ?(?:m|met(?:er|re)s?)(?: \D*)?$/.exec(folded(name))?.[1]);
+  const metres = Number(ONE_DISTANCE.exec(folded(name))?.[1]);
   return metres >= 1 && metres <= MAX_DISTANCE_M ? metres : null;
 }
 
