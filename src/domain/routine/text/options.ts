@@ -8,9 +8,9 @@ export interface SetOption {
 }
 
 // The phrases are matched against an item's words, with T for a duration.
-const ROUND = '(?:round|set|rep|repeat|time)s?';
+const ROUND = '(?:round|rn?d|set|rep|repeat|time)s?';
 const EACH = `(?:(?:each|every|per|a) ${ROUND}|each)`;
-const BETWEEN = `(?:in )?(?:between|btwn?|b / w)(?: (?:each|the|every))?(?: ${ROUND})?`;
+const BETWEEN = `(?:in ?)?(?:between|btwn?|b / w)(?: (?:each|the|every))?(?: ${ROUND})?`;
 const REST = '(?:rest|break|recovery|off)';
 const JOINER = '(?:(?:with|w /|and|then|take) )?';
 const LESS = '(?:minus|less|drop|subtract|descend|decrease|reduce|faster)(?: by)?';
@@ -42,8 +42,13 @@ const PHRASES = [
 
 const LONGEST_PHRASE = 12;
 const MOST_OPTIONS = 3;
+/** A mistyped option must not pass as an interval with an odd label. */
 const LOOKS_LIKE_OPTION = new RegExp(
-  `(?:^| )(?:between(?: each)?|each|every|per) (?:round|set|rep)s?(?: |$)|^(?:minus|plus) T$|^T (?:faster|slower)$`,
+  [
+    '(?:^| )(?:(?:in)?b[et]*w[etan]*(?: each)?|each|every|per) (?:round|rn?d|set|rep)s?(?: |$)',
+    `^(?:${REST} )?T (?:${REST} )?between [^ ]+$`,
+    '^(?:(?:minus|plus) T|T (?:faster|slower))(?:$| (?:each|every|per) )',
+  ].join('|'),
 );
 
 /** The last tokens that say something, each with its word and its place. */
