@@ -4,6 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="theme-color" content="#1E40AF" />
+    <link rel="icon" type="image/svg+xml" href="/favicon.svg" />
     <title>Polo Timer</title>
     <style>
       html,

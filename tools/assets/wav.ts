@@ -1,0 +1,34 @@
+import type { Signal } from '../../src/domain/cue/signal';
+import { SAMPLE_RATE, synthesize } from '../../src/services/cues/tones';
+
+export const SOUNDS_FOLDER = 'assets/sounds';
+
+const PCM = 1;
+const MONO = 1;
+const SAMPLE_BYTES = 2;
+
+function littleEndian(value: number, bytes: number): Buffer {
+  const buffer = Buffer.alloc(bytes);
+  buffer.writeIntLE(value, 0, bytes);
+  return buffer;
+}
+
+function chunk(name: string, parts: Buffer[]): Buffer {
+  const body = Buffer.concat(parts);
+  return Buffer.concat([Buffer.from(name), littleEndian(body.length, 4), body]);
+}
+
+export function wavOf(signal: Signal): Buffer {
+  const format = [
+    littleEndian(PCM, 2),
+    littleEndian(MONO, 2),
+    littleEndian(SAMPLE_RATE, 4),
+    littleEndian(SAMPLE_RATE * SAMPLE_BYTES, 4),
+    littleEndian(SAMPLE_BYTES, 2),
+    littleEndian(SAMPLE_BYTES * 8, 2),
+  ];
+  const samples = Array.from(synthesize(signal), sample =>
+    littleEndian(Math.round(sample * 0x7fff), SAMPLE_BYTES),
+  );
+  return chunk('RIFF', [Buffer.from('WAVE'), chunk('fmt ', format), chunk('data', samples)]);
+}
