@@ -1,0 +1,3 @@
+<resources>
+  <color name="brand">#1E40AF</color>
+</resources>
