@@ -1,0 +1,34 @@
+// Every step of a phone build that needs no phone SDK. projects.test.ts holds the declarations.
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { checkBundle } from './bundle';
+import { checkAndroidCodegen, checkIosCodegen } from './codegen';
+import { checkAndroidLibraries, checkAutolinking, checkPatches } from './libraries';
+
+/** Each returns what it found, or throws. */
+const CHECKS: Record<string, (scratchFolder: string) => string | Promise<string>> = {
+  Patches: checkPatches,
+  'Android autolinking': () => checkAutolinking('android'),
+  'iOS autolinking': () => checkAutolinking('ios'),
+  'Android libraries': checkAndroidLibraries,
+  'Android codegen': checkAndroidCodegen,
+  'iOS codegen': checkIosCodegen,
+  'Android bundle': folder => checkBundle('android', folder),
+  'iOS bundle': folder => checkBundle('ios', folder),
+};
+
+async function main(): Promise<void> {
+  const folder = mkdtempSync(path.join(tmpdir(), 'polo-timer-native-'));
+  for (const [name, check] of Object.entries(CHECKS)) {
+    try {
+      console.log(`ok      ${name}: ${await check(folder)}`);
+    } catch (error) {
+      console.log(`FAILED  ${name}: ${(error as Error).message}`);
+      process.exitCode = 1;
+    }
+  }
+  rmSync(folder, { recursive: true });
+}
+
+void main();
