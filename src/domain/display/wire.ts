@@ -1,0 +1,73 @@
+// The wire format that docs/displays.md describes. The app and the receiver both follow this file.
+import * as v from 'valibot';
+import { MATCH_MODES, MAX_SCORE } from '../match/match';
+import { PRACTICE_PHASES } from '../practice/practice';
+import { INTERVAL_KINDS } from '../routine/routine';
+import { BRIGHTNESS, CONTENTS } from './display';
+
+export const WIRE_VERSION = 1;
+/** Announced as `_polotimer._tcp`. */
+export const SERVICE_TYPE = 'polotimer';
+/** Leaves a late timer room to stay inside the promised 500 ms. */
+export const REFRESH_MS = 400;
+/** After this long without a line, either end takes the other for gone. */
+export const SILENCE_MS = 2000;
+export const MAX_LINE_LENGTH = 4096;
+export const MAX_LABEL_LENGTH = 60;
+
+const whole = (min = 0, max = Number.MAX_SAFE_INTEGER): v.GenericSchema<number> =>
+  v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
+
+const stateSchema = v.object({
+  v: v.literal(WIRE_VERSION),
+  type: v.literal('state'),
+  at: whole(),
+  content: v.picklist(CONTENTS),
+  show: v.picklist([...MATCH_MODES, 'practice', 'stopwatch']),
+  brightness: whole(BRIGHTNESS.min, BRIGHTNESS.max),
+  running: v.boolean(),
+  tenths: v.boolean(),
+  gameMs: whole(),
+  shotMs: v.nullable(whole()),
+  home: whole(0, MAX_SCORE),
+  away: whole(0, MAX_SCORE),
+  period: whole(1),
+  final: v.boolean(),
+  currentTimeMs: whole(),
+  stopwatchMs: whole(),
+  practice: v.nullable(
+    v.object({
+      phase: v.picklist(PRACTICE_PHASES),
+      kind: v.picklist([...INTERVAL_KINDS, 'leadIn']),
+      label: v.string(),
+      remainingMs: whole(),
+      round: whole(1),
+      rounds: whole(1),
+    }),
+  ),
+});
+
+const frameSchema = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.variant('type', [
+    stateSchema,
+    v.object({ v: v.literal(WIRE_VERSION), type: v.literal('flash') }),
+  ]),
+);
+
+export type StateFrame = v.InferOutput<typeof stateSchema>;
+export type Frame = v.InferOutput<typeof frameSchema>;
+type Reply = { v: number; ok: boolean; error?: string };
+
+export const FLASH: Frame = { v: WIRE_VERSION, type: 'flash' };
+
+export const toLine = (message: Frame | Reply): string => `${JSON.stringify(message)}\n`;
+
+export function readFrame(line: string): { frame: Frame } | { error: string } {
+  if (line.length > MAX_LINE_LENGTH) return { error: 'line too long' };
+  const result = v.safeParse(frameSchema, line, { abortEarly: true });
+  if (result.success) return { frame: result.output };
+  const field = v.getDotPath(result.issues[0]);
+  return { error: field ? `bad or missing field: ${field}` : 'not a JSON object' };
+}
