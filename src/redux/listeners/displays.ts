@@ -1,3 +1,62 @@
-import type { Listener } from './watch';
+import { framesAt, type Scene } from '../../domain/display/frames';
+import { now, onReturnToApp } from '../../services/clock/clock';
+import { createHub, type Hub } from '../../services/displays/hub';
+import { socketTransport } from '../../services/displays/socketTransport';
+import { watchWifi } from '../../services/displays/wifi';
+import { reportConnState, selectDisplayCount, selectDisplays } from '../slices/displays';
+import { matchTimer } from '../slices/match';
+import { practiceTimer } from '../slices/practice';
+import { stopwatchTimer } from '../slices/stopwatch';
+import type { AppStore, RootState } from '../store';
+import { stopAll, watch, type Listener, type Stop } from './watch';
 
-export const driveDisplays: Listener = () => () => undefined;
+const selectScene = (root: RootState): Scene => ({
+  screen: root.live.screen,
+  match: matchTimer.select(root),
+  practice: practiceTimer.select(root),
+  stopwatch: stopwatchTimer.select(root),
+  settings: root.settings,
+});
+
+/** WiFi is watched only while there is a display to reach. */
+function keepConnected(store: AppStore, hub: Hub): Stop {
+  let onWifi = false;
+  let stopWatchingWifi: Stop | null = null;
+  const drive = (): void => hub.drive(selectDisplays(store.getState()), onWifi);
+
+  function onWifiChange(joined: boolean): void {
+    onWifi = joined;
+    drive();
+  }
+
+  function needWifi(needed: boolean): void {
+    stopWatchingWifi?.();
+    onWifi = false;
+    stopWatchingWifi = needed ? watchWifi(onWifiChange) : null;
+  }
+
+  return stopAll([
+    watch(store, root => selectDisplayCount(root) > 0, needWifi),
+    watch(store, selectDisplays, drive),
+    onReturnToApp(hub.retryNow),
+    () => needWifi(false),
+    () => hub.drive([], false),
+  ]);
+}
+
+export const driveDisplays: Listener = store => {
+  const hub = createHub({
+    transport: socketTransport,
+    framesNow: () => framesAt(selectScene(store.getState()), now(), Date.now()),
+    onState: (id, state) => store.dispatch(reportConnState(id, state)),
+  });
+  return stopAll([
+    keepConnected(store, hub),
+    watch(store, selectScene, hub.sendChanges),
+    watch(
+      store,
+      ({ displays }) => ({ request: displays.identifying }),
+      ({ request }) => request && hub.flash(request.id),
+    ),
+  ]);
+};

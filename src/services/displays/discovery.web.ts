@@ -1,0 +1,2 @@
+/** A page cannot search the network. */
+export const discoverDisplays = null;

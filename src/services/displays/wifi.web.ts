@@ -1,0 +1,11 @@
+/** A browser does not say what kind of network it is on, so any network counts. */
+export function watchWifi(onChange: (onWifi: boolean) => void): () => void {
+  const report = (): void => onChange(navigator.onLine);
+  const first = setTimeout(report);
+  const events = ['online', 'offline'];
+  events.forEach(event => window.addEventListener(event, report));
+  return () => {
+    clearTimeout(first);
+    events.forEach(event => window.removeEventListener(event, report));
+  };
+}
