@@ -6,10 +6,13 @@ import { open } from '../../node_modules/@op-engineering/op-sqlite/node/dist/ind
 
 export const IOS_LIBRARY_PATH = '';
 
-let folder = null;
+// A child process is told its parent's folder.
+let folder = process.env.TEST_DATABASE_FOLDER ?? null;
 let refusesWrites = false;
 
 export const databaseFolder = () => (folder ??= mkdtempSync(path.join(tmpdir(), 'polo-timer-')));
+
+export const databaseFile = () => path.join(databaseFolder(), 'polo-timer.db');
 
 /** Close the database first. */
 export function removeDatabase() {

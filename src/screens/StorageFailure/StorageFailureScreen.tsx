@@ -11,7 +11,8 @@ import { loadStoredData, type StorageFault } from '../../redux/slices/storage';
 
 const UNREADABLE_ADVICE = Platform.select({
   web: 'It may be open in another tab. Close that tab, then reload this one.',
-  default: 'The file may be damaged, or the phone out of space. Free some space and try again.',
+  default:
+    'Free some space and try again. If it still fails, the file is damaged; reinstalling the app would start it empty.',
 });
 
 const MESSAGES: Record<StorageFault, { title: string; advice: string }> = {
