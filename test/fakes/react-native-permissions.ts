@@ -27,7 +27,10 @@ export function resetPermissions() {
   openSettings.mockClear();
 }
 
-const statusOf = (permission: string) => statuses.get(permission) ?? 'granted';
+function statusOf(permission: string) {
+  if (permission.startsWith('ios.')) throw new Error(`The Podfile has no ${permission} handler`);
+  return statuses.get(permission) ?? 'granted';
+}
 
 // Android's check cannot tell "blocked" from "denied"; only a request can.
 export async function check(permission: string) {

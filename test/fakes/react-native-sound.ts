@@ -1,51 +1,41 @@
-// Behaves as Android does, the stricter of the two systems.
+// Only the native module is faked: the library's own JavaScript runs on top of it.
+import { readdirSync } from 'node:fs';
+import { NativeModules, Platform } from 'react-native';
+import { SOUNDS_FOLDER } from '../../tools/assets/wav';
+
+const IOS_BUNDLE = '/Application/PoloTimer.app';
+const BUNDLED = readdirSync(SOUNDS_FOLDER).map(file => file.replace('.wav', ''));
 
 /** File names without extension, in the order they sounded. */
 export const played: string[] = [];
-/** Every player made and not released. */
-export const openPlayers = new Set<Sound>();
+/** By the library's key. */
+export const openPlayers = new Map();
 
 let category = { name: 'SoloAmbient', mixWithOthers: false };
 
-/** Lets every sound play to its end. */
-export const finishSounds = () => openPlayers.forEach(player => player.stop());
+/** Android finds a raw resource by its bare name. */
+const addressOf = name => (Platform.OS === 'android' ? name : `${IOS_BUNDLE}/${name}.wav`);
 
-export default class Sound {
-  static MAIN_BUNDLE = '';
+NativeModules.RNSound = {
+  addListener() {},
+  removeListeners() {},
+  getDirectories: () => ({ MainBundlePath: IOS_BUNDLE }),
+  setCategory: (name, mixWithOthers) => void (category = { name, mixWithOthers }),
 
-  static setCategory(name: string, mixWithOthers = false) {
-    category = { name, mixWithOthers };
-  }
+  prepare(address, key, _options, onLoaded) {
+    const name = BUNDLED.find(each => addressOf(each) === address);
+    // On Android a player keeps the category that was set when it loaded.
+    if (name) openPlayers.set(key, { name, category, playing: false });
+    void Promise.resolve().then(() => onLoaded(name ? null : { message: 'resource not found' }));
+  },
 
-  /** A player keeps the category that was set when it loaded. */
-  readonly category = category;
-  readonly name: string;
-  private loaded = false;
-  private playing = false;
+  play(key) {
+    const player = openPlayers.get(key);
+    if (!player.playing) played.push(player.name);
+    player.playing = true;
+  },
 
-  constructor(file: string, basePath?: unknown) {
-    this.name = file.toLowerCase().replace(/\.[^.]+$/, '');
-    openPlayers.add(this);
-    // Anything else in the second place is joined to the path, and the file is not found.
-    void Promise.resolve().then(() => (this.loaded = !basePath));
-  }
+  stop: key => void (openPlayers.get(key).playing = false),
+};
 
-  play() {
-    if (this.loaded && !this.playing) {
-      this.playing = true;
-      played.push(this.name);
-    }
-    return this;
-  }
-
-  stop() {
-    this.playing = false;
-    return this;
-  }
-
-  release() {
-    this.loaded = false;
-    openPlayers.delete(this);
-    return this;
-  }
-}
+export default require('react-native-sound/src/index').default;
