@@ -59,6 +59,15 @@ test.each(['fails', 'isSilentlyRefused'])(
   },
 );
 
+test('a service that begins after it was given up on is still stopped', async () => {
+  system.setStartOutcome('waits');
+  for (const notice of ['Sprint', null]) await show(notice);
+  await settle(6000);
+  system.beginService();
+  await settle();
+  expect(system.service).toMatchObject({ notice: null, starts: 1 });
+});
+
 test('the service runs when notifications are refused, and asks only once', async () => {
   permissions.setPermission(permissions.NOTIFICATIONS, 'denied');
   for (const notice of ['Sprint', null, 'Rest']) await show(notice);

@@ -1,8 +1,9 @@
 import { AppState, Platform } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
 import { requestNotifications } from 'react-native-permissions';
+import { THEMES } from '../../constants/theme';
 
-/** Android reports no refusal: a service that has not begun by now never will. */
+/** Android reports no refusal: a service that has not begun by now is taken as refused. */
 const START_TIMEOUT_MS = 5000;
 
 let wantedNotice: string | null = null;
@@ -17,13 +18,19 @@ function startService(notice: string): Promise<void> {
   return new Promise<void>((resolve, reject) => {
     timeout = setTimeout(() => reject(new Error('The service was refused')), START_TIMEOUT_MS);
     // The task does no work. While it is pending, JavaScript timers keep firing.
-    const stayPending = (): Promise<void> => new Promise(() => resolve());
+    function stayPending(): Promise<void> {
+      // Noted here, so that a service that begins after the timeout is stopped too.
+      shownNotice = notice;
+      resolve();
+      reconcile();
+      return new Promise(() => {});
+    }
     BackgroundService.start(stayPending, {
       taskName: 'clock',
       taskTitle: 'Polo Timer',
       taskDesc: notice,
       taskIcon: { name: 'ic_notification', type: 'drawable' },
-      color: '#1E40AF',
+      color: THEMES.highContrast.header,
       foregroundServiceType: ['connectedDevice'],
     }).catch(reject);
   }).finally(() => clearTimeout(timeout));
