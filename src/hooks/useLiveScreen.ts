@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useCallback, useRef } from 'react';
 import type { TimerName } from '../redux/liveTimer';
 import { actHandsFree, liveScreenFocused, liveScreenLeft, TIMERS } from '../redux/slices/live';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from '../services/background/awake';
 import { now, onReturnToApp } from '../services/clock/clock';
 import { watchKeys, type KeyActions } from '../services/keyboard/keyboard';
 import { useAppDispatch } from './useStore';
