@@ -4,6 +4,7 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { FIGURE_FONT } from '../../src/constants/theme';
 import { SIGNALS } from '../../src/domain/cue/signal';
+import { SERVICE_TYPE } from '../../src/domain/display/wire';
 import { soundFile } from '../../src/services/cues/soundFile';
 import { SOUNDS_FOLDER } from '../assets/wav';
 import { APP_MANIFEST, readPermissions } from './manifest';
@@ -17,6 +18,14 @@ const filesIn = (folder, ending) =>
     .filter(file => file.endsWith(ending))
     .map(file => `${folder}/${file.replaceAll(path.sep, '/')}`);
 const captures = (source, pattern) => [...source.matchAll(pattern)].map(match => match[1]);
+
+test('the docs give the reason for every patch', () => {
+  const [, table] = text('docs/phone.md').match(/^\| Library \| Change (.*?)\n\n/ms);
+  const patched = readdirSync('patches').map(file =>
+    file.replace(/\+[^+]+$/, '').replace('+', '/'),
+  );
+  expect(captures(table, /^\| ([@\w/-]+) \|/gm).sort()).toEqual(patched.sort());
+});
 
 describe('Android', () => {
   const RES = 'android/app/src/main/res';
@@ -91,7 +100,7 @@ describe('iOS', () => {
       'LocalNetwork',
       'Motion',
     ]);
-    expect(stringsAt('NSBonjourServices')).toEqual(['_polotimer._tcp']);
+    expect(stringsAt('NSBonjourServices')).toEqual([`_${SERVICE_TYPE}._tcp`]);
     expect(stringsAt('UIBackgroundModes')).toEqual(['audio', 'bluetooth-central']);
     expect(stringsAt('UISupportedInterfaceOrientations')).toHaveLength(4);
   });
