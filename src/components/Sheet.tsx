@@ -1,9 +1,8 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE } from '../constants/theme';
 import { themedStyles } from '../hooks/useTheme';
-import { moveToastToTop } from '../services/notices/toast';
 import { AppText } from './AppText';
 import { layout } from './layout';
 import { ToastHost } from './ToastHost';
@@ -19,11 +18,6 @@ export interface SheetProps {
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  useEffect(() => {
-    moveToastToTop();
-    return () => void Promise.resolve().then(moveToastToTop);
-  }, []);
-
   return (
     <Modal
       transparent

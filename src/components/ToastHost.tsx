@@ -1,11 +1,12 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { RADIUS, SPACE, TARGET } from '../constants/theme';
+import { useIsTopLayer } from '../hooks/useIsTopLayer';
 import { themedStyles, useColors } from '../hooks/useTheme';
-import { hideToast, type ToastDetails } from '../services/notices/toast';
+import { drawToast, hideToast, type ToastDetails } from '../services/notices/toast';
 import { AppText } from './AppText';
 import { Button, IconButton } from './Button';
 import { layout } from './layout';
@@ -26,7 +27,7 @@ function ToastCard({
     <View
       role="alert"
       aria-live="assertive"
-      style={[styles.card, layout.row, failed && styles.failed]}
+      style={[styles.card, layout.row, failed && styles.failed, !action && styles.untouchable]}
     >
       <AppText variant="label" color={failed ? red.text : undefined} style={layout.fill}>
         {text1}
@@ -49,8 +50,14 @@ function ToastCard({
 const renderToast: ToastConfig[string] = params => <ToastCard {...params} />;
 const CONFIG: ToastConfig = { notice: renderToast, failure: renderToast };
 
-export function ToastHost(): ReactElement {
-  return <Toast config={CONFIG} topOffset={useSafeAreaInsets().top + SPACE.sm} swipeable={false} />;
+/** A sheet covers the app's host and has its own. The library tracks one well, so only the top one is on. */
+export function ToastHost(): ReactElement | null {
+  const isTop = useIsTopLayer();
+  const { top } = useSafeAreaInsets();
+  useEffect(() => {
+    if (isTop) drawToast();
+  }, [isTop]);
+  return isTop ? <Toast config={CONFIG} topOffset={top + SPACE.sm} swipeable={false} /> : null;
 }
 
 const useStyles = themedStyles(colors => ({
@@ -65,5 +72,7 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
+  // It lies over Back, which a passing notice must not block.
+  untouchable: { pointerEvents: 'none' },
   failed: { backgroundColor: colors.tones.red.soft, borderColor: colors.tones.red.strong },
 }));

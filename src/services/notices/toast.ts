@@ -15,15 +15,14 @@ const WITH_ACTION_MS = 6000;
 let current: ToastShowParams | null = null;
 let expiry: ReturnType<typeof setTimeout> | undefined;
 
+export const drawToast = (): void =>
+  current ? Toast.show({ ...current, autoHide: false }) : Toast.hide();
+
 function show(toast: ToastShowParams | null): void {
   clearTimeout(expiry);
   current = toast;
-  if (toast) Toast.show({ ...toast, autoHide: false });
-  else Toast.hide();
+  drawToast();
 }
-
-/** A sheet covers the app's toast host and has its own, so the toast moves in and out with it. */
-export const moveToastToTop = (): void => show(current);
 
 export const hideToast = (): void => show(null);
 
