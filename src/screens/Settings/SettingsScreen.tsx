@@ -36,7 +36,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         'Routines, practices, matches, athletes, times, displays, the remote and these settings go for good. There is no other copy.',
       choices: [{ answer: 'erase', label: 'Erase everything', look: 'danger' }],
     });
-    if (answer) await dispatch(eraseAllData());
+    if (!answer) return;
+    navigation.popToTop();
+    await dispatch(eraseAllData());
   }
 
   return (
