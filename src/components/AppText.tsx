@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { TYPE } from '../constants/theme';
+import { MAX_TEXT_SCALE, TYPE } from '../constants/theme';
 import { useColors } from '../hooks/useTheme';
+import { atReaderSize } from '../services/font/textSize';
 
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof TYPE;
@@ -22,15 +23,15 @@ export function AppText({
   centred,
   color,
   style,
+  maxFontSizeMultiplier = MAX_TEXT_SCALE,
   ...props
 }: AppTextProps): ReactElement {
   const colors = useColors();
   const ink = { color: color ?? (muted ? colors.muted : colors.text) };
-  return (
-    <Text
-      maxFontSizeMultiplier={2}
-      {...props}
-      style={[variants[variant], ink, centred && variants.centred, style]}
-    />
-  );
+  const text = {
+    ...props,
+    maxFontSizeMultiplier,
+    style: [variants[variant], ink, centred && variants.centred, style],
+  };
+  return <Text {...text} style={atReaderSize(text)} />;
 }

@@ -34,7 +34,7 @@ export function Button({
   text,
   icon: Icon,
   look = 'primary',
-  maxTextScale = 2,
+  maxTextScale,
   style,
   ...props
 }: ButtonProps): ReactElement {

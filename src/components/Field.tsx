@@ -1,8 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { RADIUS, SPACE } from '../constants/theme';
+import { MAX_TEXT_SCALE, RADIUS, SPACE } from '../constants/theme';
 import { themedStyles, useColors } from '../hooks/useTheme';
+import { atReaderSize } from '../services/font/textSize';
 import { AppText } from './AppText';
 import { layout } from './layout';
 
@@ -48,16 +49,20 @@ export function TextField({
   ...props
 }: FieldProps & TextInputProps & { ref?: Ref<TextInput> }): ReactElement {
   const styles = useFieldStyles();
+  const text = {
+    maxFontSizeMultiplier: MAX_TEXT_SCALE,
+    style: [styles.box, styles.text, error ? styles.invalid : null, style],
+  };
   return (
     <Field label={label} error={error}>
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}
         placeholderTextColor={useColors().outline}
-        maxFontSizeMultiplier={2}
+        {...text}
         disableFullscreenUI
         {...props}
-        style={[styles.box, styles.text, error ? styles.invalid : null, style]}
+        style={atReaderSize(text)}
       />
     </Field>
   );

@@ -107,6 +107,9 @@ export const TARGET = { normal: 48, live: 88 } as const;
 /** Lists and forms stop growing here, on a tablet or on a phone's side. */
 export const CONTENT_WIDTH = 720;
 
+/** How far the system's large text may enlarge any text. */
+export const MAX_TEXT_SCALE = 2;
+
 export const FIGURE_FONT = 'BarlowCondensed-Bold';
 
 export const TYPE = {
