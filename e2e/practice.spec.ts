@@ -64,7 +64,7 @@ test('a nested practice is pasted, edited, run by flicks, resumed after a reload
 
   await page.reload();
   await coach.tap('Resume practice');
-  await expect(coach.text('Next: REST 0:10')).toBeVisible();
+  await expect(coach.text('Next: REST · 0:10')).toBeVisible();
   await expect(page.getByTestId('time')).toHaveText(/^0:[45]\d$/);
   await coach.tap('Go back', 'End practice');
   await expect(coach.field('Planned 14:45')).toBeVisible();

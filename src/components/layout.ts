@@ -3,7 +3,8 @@ import { CONTENT_WIDTH, SPACE } from '../constants/theme';
 
 /** Arrangements that every screen uses. */
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
+  // Without a least width, a browser lets one long word push the text out of its row.
+  fill: { flex: 1, minWidth: 0 },
   grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },

@@ -68,7 +68,7 @@ export function Dial(props: ProgressProps): ReactElement {
     ringSize * RING_CHORD >= MIN_LIVE_SIZE * emsWide(precision === 'tenths' ? '60:00.0' : '60:00');
   const size = ringed
     ? liveSizeFor(widest, ringSize * RING_CHORD, ringSize)
-    : liveSizeFor(widest, width, height - SPACE.xl);
+    : liveSizeFor(widest, width - SPACE.sm, height - SPACE.xl);
   return (
     <View onLayout={onLayout} style={useStyles().dial}>
       {ringed ? <Ring {...props} size={ringSize} /> : <Bar {...props} />}

@@ -57,7 +57,7 @@ test('a practice shows where it is, cues each interval and ends in its summary',
   await open('2 x (2 x 0:12 sprint), 10s between rounds');
   await tap('Start');
   await wait(13_000);
-  for (const fact of ['sprint', 'Set 1/2 · Round 2/2', 'Next: Rest 0:10', '0:45 left']) {
+  for (const fact of ['sprint', 'Set 1/2 · Round 2/2', 'Next: Rest · 0:10', '0:45 left']) {
     expect(screen.getByText(fact)).toBeOnTheScreen();
   }
   expect([awakeTags.size, service.notice]).toEqual([1, 'Practice in progress']);
@@ -158,7 +158,7 @@ test('a killed practice resumes at the right place, also after a save that had t
   await wait(100_000);
   await launch();
   await tap('Resume practice');
-  expect(screen.getByText('Next: legs 2:00')).toBeOnTheScreen();
+  expect(screen.getByText('Next: legs · 2:00')).toBeOnTheScreen();
   expect(time()).toHaveTextContent('0:05');
 });
 

@@ -69,7 +69,7 @@ export function StepPanel({ practice }: { practice: Practice }): ReactElement {
         color={tone.strong}
       />
       <Fact variant="heading" centred ellipsizeMode="middle">
-        {next ? `Next: ${next.label} ${formatDuration(next.durationMs)}` : 'Last interval'}
+        {next ? `Next: ${next.label} · ${formatDuration(next.durationMs)}` : 'Last interval'}
       </Fact>
     </View>
   );
