@@ -2,13 +2,13 @@ import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Square from 'lucide-react-native/icons/square';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { LiveButton } from '../../components/live/LiveButton';
 import { LiveControls } from '../../components/live/LiveControls';
 import { useLandscape } from '../../components/live/LiveFrame';
+import { UndoButton } from '../../components/live/UndoButton';
 import { useAsk } from '../../components/useAsk';
 import {
   canStart,
@@ -16,9 +16,10 @@ import {
   hasStarted,
   type Stopwatch,
 } from '../../domain/performance/stopwatch';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useAppDispatch } from '../../hooks/useStore';
 import { useTapGuard } from '../../hooks/useTapGuard';
 import { resetStopwatch, stopwatchTimer } from '../../redux/slices/stopwatch';
+import type { AppThunk } from '../../redux/store';
 import { useStyles } from './StopwatchScreen.styles';
 
 interface StopwatchControlsProps {
@@ -38,9 +39,11 @@ export function StopwatchControls({
   const styles = useStyles();
   const landscape = useLandscape();
   const dispatch = useAppDispatch();
-  const canUndo = useAppSelector(stopwatchTimer.canUndo);
   const { ask, dialog } = useAsk();
   const isUndoMeant = useTapGuard();
+  const undo = (): AppThunk => () => {
+    if (isUndoMeant()) dispatch(stopwatchTimer.undo());
+  };
 
   async function reset(): Promise<void> {
     isMeant();
@@ -71,12 +74,9 @@ export function StopwatchControls({
           <LiveButton label="Set up" icon={Users} onPress={onSetUp} />
         )}
         <LiveButton {...main} look="primary" onPress={() => isMeant() && act()} />
-        <LiveButton
-          label="Undo"
-          icon={Undo2}
-          disabled={!canUndo}
-          onPress={() => isUndoMeant() && dispatch(stopwatchTimer.undo())}
-        />
+        <View style={styles.undo}>
+          <UndoButton timer={{ ...stopwatchTimer, undo }} />
+        </View>
       </LiveControls>
       {dialog}
     </View>

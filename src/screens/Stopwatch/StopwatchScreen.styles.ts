@@ -15,6 +15,11 @@ export const useStyles = themedStyles(colors => ({
     width: CONTROLS_WIDTH,
   },
   controlsUnderClock: { flex: 1, paddingTop: CLOCK_HEIGHT + SPACE.sm },
+  undo: {
+    flexDirection: 'row',
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.tones.blue.soft,
+  },
   lanes: { margin: -SPACE.sm, marginTop: -SPACE.xs },
   grid: {
     flexGrow: 1,
@@ -25,6 +30,7 @@ export const useStyles = themedStyles(colors => ({
   },
   choice: { paddingVertical: SPACE.sm, minHeight: 56 },
   chosen: { backgroundColor: colors.tones.blue.soft, borderColor: colors.tones.blue.strong },
+  name: { flex: 1, textAlign: 'left' },
   place: {
     width: 30,
     height: 30,

@@ -1,4 +1,5 @@
 import { act } from '@testing-library/react-native';
+import { awakeTags } from '../../../test/fakes/expo-keep-awake';
 import {
   button,
   flick,
@@ -149,4 +150,11 @@ test('Reset asks, then keeps the athletes and the drill', async () => {
   await tap('Reset stopwatch');
   expect(screen.getByText('Ready · 100 m free')).toBeOnTheScreen();
   expect(button('Finish Ana')).toBeDisabled();
+});
+
+test('the screen is kept awake until it is left', async () => {
+  await setUpHeat('Ana');
+  expect([...awakeTags]).toEqual(['stopwatch']);
+  await tap('Go back');
+  expect([...awakeTags]).toEqual([]);
 });

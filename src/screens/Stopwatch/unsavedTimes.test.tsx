@@ -96,3 +96,11 @@ test('left running past 60 min, it stops and the finished times can be saved', a
   await tap('Save times', 'Save');
   expect(await savedTimes()).toEqual([['Ana', 2000]]);
 });
+
+test('a splash on Undo cannot take back the start of a swim that is well under way', async () => {
+  await setUpHeat('Ana');
+  await tap('Start');
+  await wait(31_000);
+  await tap('Undo', 'Cancel', 'Finish Ana');
+  expect(screen.getByLabelText('Ana: 0:31.0')).toBeOnTheScreen();
+});
