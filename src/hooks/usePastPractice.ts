@@ -2,10 +2,10 @@ import { useCallback } from 'react';
 import {
   findSession,
   listFinishedSessions,
+  onPracticeFiled,
   type SessionHeading,
 } from '../db/repositories/sessions';
 import type { Practice } from '../domain/practice/practice';
-import { useAppSelector } from './useStore';
 import { useGrowingLimit, useStoredQuery } from './useStoredQuery';
 
 /** Null until it is read. */
@@ -20,9 +20,8 @@ export function usePastPractice(sessionId: string): Practice | null {
 /** Newest first; undefined until they are read. */
 export function usePastPractices(): { sessions?: SessionHeading[]; showMore(): void } {
   const { limit, growPast } = useGrowingLimit();
-  // A practice left running may end while the list is open: that makes one more row to read.
-  const justEnded = useAppSelector(root => (root.practice?.current.phase === 'finished' ? 1 : 0));
-  const query = useCallback(() => listFinishedSessions(limit + justEnded), [limit, justEnded]);
-  const sessions = useStoredQuery('list the past practices', query);
+  const query = useCallback(() => listFinishedSessions(limit), [limit]);
+  // A practice may end, or be saved by Retry, while the list is open.
+  const sessions = useStoredQuery('list the past practices', query, onPracticeFiled);
   return { sessions, showMore: () => growPast(sessions?.length ?? 0) };
 }

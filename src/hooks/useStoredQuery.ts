@@ -3,20 +3,26 @@ import { useCallback, useState } from 'react';
 import { attempt, withdrawRetry } from '../services/notices/retry';
 
 /**
- * Reads whenever `query` changes and whenever the screen comes back into view. Undefined until the
- * first answer; after that, the last answer stays while the next is read.
+ * Reads whenever `query` changes, the screen comes back into view or `onChange` reports. Undefined
+ * until the first answer; after that, the last answer stays while the next is read.
  */
 export function useStoredQuery<Result>(
   task: string,
   query: () => Promise<Result>,
+  onChange?: (listener: () => void) => () => void,
 ): Result | undefined {
   const [result, setResult] = useState<Result>();
   useFocusEffect(
     useCallback(() => {
       // The database answers in the order it is asked, so an old answer never replaces a newer one.
-      void attempt(task, async () => setResult(await query()));
-      return () => withdrawRetry(task);
-    }, [query, task]),
+      const load = (): void => void attempt(task, async () => setResult(await query()));
+      load();
+      const stopListening = onChange?.(load);
+      return () => {
+        stopListening?.();
+        withdrawRetry(task);
+      };
+    }, [onChange, query, task]),
   );
   return result;
 }

@@ -16,7 +16,7 @@ export type SessionHeading = Pick<
 >;
 
 /** A practice that has not started, or was reset, has no row. */
-export const putSession = (practice: Practice, savedAt: number): Promise<unknown> =>
+const writeSession = (practice: Practice, savedAt: number): Promise<unknown> =>
   write(db => {
     const { id, startedAt, phase, leadInMs, lengthMs, remainingMs, spentMs, pausedMs } = practice;
     if (startedAt === null) return db.delete(sessions).where(eq(sessions.id, id));
@@ -47,6 +47,19 @@ export const putSession = (practice: Practice, savedAt: number): Promise<unknown
       })
       .onConflictDoUpdate({ target: sessions.id, set: progress });
   });
+
+const filingListeners = new Set<() => void>();
+
+/** Calls the listener each time that a finished practice has been stored. */
+export function onPracticeFiled(listener: () => void): () => void {
+  filingListeners.add(listener);
+  return () => void filingListeners.delete(listener);
+}
+
+export async function putSession(practice: Practice, savedAt: number): Promise<void> {
+  await writeSession(practice, savedAt);
+  if (practice.phase === 'finished') filingListeners.forEach(listener => listener());
+}
 
 const findLatest = (condition: SQL): Promise<SavedPractice | null> =>
   read(async db => {

@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
-import { button, launch, screen, tap, wait } from '../../../test/support/app';
-import { putRoutine, removeRoutine } from '../../db/repositories/routines';
+import { button, launch, refuseWrites, screen, tap, wait } from '../../../test/support/app';
+import { putRoutine } from '../../db/repositories/routines';
 import { openPractice, startPractice } from '../../redux/slices/practice';
 
 const WHEN = 'Tue 5 Jan 2027, 18:00';
@@ -26,8 +26,18 @@ test('a practice is listed as soon as it ends, and opens its summary', async () 
 test('a practice outlives its routine, labelled "deleted routine"', async () => {
   await openDuringPractice();
   await wait(5000);
-  await tap('Athletes');
-  await removeRoutine('legs');
-  await tap('Go back');
-  expect(button(`Legs (deleted routine), ${WHEN}`)).toBeOnTheScreen();
+  await tap('Go back', 'Practice', 'Delete Legs', 'Delete routine', 'Go back', 'Times');
+  await tap(`Legs (deleted routine), ${WHEN}`);
+  expect(screen.getByText('Legs (deleted routine)')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Planned 0:05')).toBeOnTheScreen();
+});
+
+test('a practice that ends while writes fail is listed after Retry', async () => {
+  await openDuringPractice();
+  refuseWrites(true);
+  await wait(5000);
+  expect(screen.getByText('Could not save the practice.')).toBeOnTheScreen();
+  refuseWrites(false);
+  await tap('Retry');
+  expect(button(`Legs, ${WHEN}`)).toBeOnTheScreen();
 });
