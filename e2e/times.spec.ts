@@ -70,7 +70,7 @@ test('six swimmers are timed with no scrolling, upright and on the phone’s sid
   await page.waitForTimeout(1000);
   await tapEach('Finish');
   await coach.tap('Save times', 'Save');
-  await expect(coach.text('Saved 6 times')).toBeVisible();
+  await expect(coach.text('Saved 6 swim times')).toBeVisible();
 
   await coach.tap('Go back', 'Athletes');
   for (const name of SWIMMERS) {

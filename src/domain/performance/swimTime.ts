@@ -38,7 +38,7 @@ export function parseSwimTime(text: string, distanceM: number | null = null): Pa
 
   const [, minutes = '', seconds = '', decimals = ''] = match;
   if (minutes && (Number(seconds) > 59 || (onClock && seconds.length !== 2))) {
-    return { problem: 'After the minutes, seconds run from 00 to 59.' };
+    return { problem: 'After the minutes, seconds are two digits, from 00 to 59.' };
   }
   if (decimals.length > 3) return { problem: 'A time has at most three decimals.' };
 

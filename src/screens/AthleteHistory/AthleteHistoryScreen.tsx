@@ -1,13 +1,11 @@
 import { nanoid } from '@reduxjs/toolkit';
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { SectionTitle } from '../../components/Group';
-import { Screen } from '../../components/Screen';
 import { Select } from '../../components/Select';
 import { drillOption } from '../../components/times/DrillFields';
+import { ListScreen } from '../../components/times/ListScreen';
 import { RowList } from '../../components/times/RowList';
 import type { ScreenProps } from '../../constants/routes';
 import type { Athlete } from '../../domain/performance/athlete';
@@ -75,11 +73,11 @@ export function AthleteHistoryScreen({
   }
 
   return (
-    <Screen
+    <ListScreen
       title={athlete.name}
       subtitle={subtitleOf(athlete)}
-      scroll={false}
-      footer={<Button label="Add time" icon={Plus} onPress={addTime} />}
+      addLabel="Add time"
+      onAdd={addTime}
     >
       {history !== undefined && (
         <RowList
@@ -96,6 +94,6 @@ export function AthleteHistoryScreen({
         />
       )}
       {draft && <RecordSheet draft={draft} {...edits} onClose={() => setDraft(null)} />}
-    </Screen>
+    </ListScreen>
   );
 }

@@ -31,7 +31,7 @@ export const AthleteRow = memo(function Row({ athlete, onEdit }: AthleteRowProps
             {athlete.capNumber ?? '–'}
           </AppText>
         </View>
-        <AppText variant="label" style={layout.fill}>
+        <AppText variant="label" style={styles.name}>
           {athlete.name}
         </AppText>
       </Tappable>

@@ -1,9 +1,7 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
 import { SectionTitle } from '../../components/Group';
-import { Screen } from '../../components/Screen';
 import { AthleteSheet } from '../../components/times/AthleteSheet';
+import { ListScreen } from '../../components/times/ListScreen';
 import { NoAthletes } from '../../components/times/NoAthletes';
 import { RowList } from '../../components/times/RowList';
 import type { Athlete } from '../../domain/performance/athlete';
@@ -19,11 +17,7 @@ export function AthletesScreen(): ReactElement {
   const close = (): void => setEditing(null);
 
   return (
-    <Screen
-      title="Athletes"
-      scroll={false}
-      footer={<Button label="Add athlete" icon={Plus} onPress={() => setEditing('new')} />}
-    >
+    <ListScreen title="Athletes" addLabel="Add athlete" onAdd={() => setEditing('new')}>
       <RowList
         rows={[...team, ...archived]}
         header={team.length === 0 && <NoAthletes />}
@@ -42,6 +36,6 @@ export function AthletesScreen(): ReactElement {
           extra={<DeleteAthlete athlete={editing} onDeleted={close} />}
         />
       )}
-    </Screen>
+    </ListScreen>
   );
 }

@@ -17,7 +17,7 @@ export function SaveSheet({ watch, onClose }: { watch: Stopwatch; onClose(): voi
   const dispatch = useAppDispatch();
   const known = useKnownDrills(watch.drill);
   const form = useTypedForm(UNTOUCHED_DRILL_FORM, typed => checkDrill(typed, known));
-  const times = countOf(watch.lanes.filter(hasFinished).length, 'time');
+  const times = countOf(watch.lanes.filter(hasFinished).length, 'swim time');
   const untimed = useAppSelector(root =>
     watch.lanes
       .filter(lane => !hasFinished(lane))
@@ -35,7 +35,7 @@ export function SaveSheet({ watch, onClose }: { watch: Stopwatch; onClose(): voi
   return (
     <FormSheet title={`Save ${times}`} changed={form.changed} onSave={save} onClose={onClose}>
       <DrillFields form={form} known={known} />
-      {untimed !== '' && <Notice title="No finish, so nothing to save" detail={untimed} />}
+      {untimed !== '' && <Notice title="Left out, with no finish" detail={untimed} />}
     </FormSheet>
   );
 }
