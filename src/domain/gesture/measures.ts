@@ -1,0 +1,136 @@
+import type { Flick } from './attempt';
+import { STEP_MS, type History, type Rates } from './history';
+import { changes, mean, median, most, rms, speed, sum, swing, twist } from './rates';
+import type { Turn } from './turns';
+
+/** What sets a flick apart. Each is near zero for a clean one; rates are shares of its peak. */
+export interface Measures {
+  /** How close the peak is to the threshold. */
+  softness: number;
+  /** How far the return falls short of the stroke's angle. */
+  shortfall: number;
+  /** Seconds between stroke and return. */
+  pause: number;
+  /** How far the flick as a whole stays below its fastest instant, as in a knock or a clap. */
+  spikiness: number;
+  /** Rotation across the forearm, over rotation about it. */
+  offAxis: number;
+  /** How far the axis wanders. A phone that sits crooked adds nothing to this. */
+  wobble: number;
+  /** Around the flick and across the forearm: the rate, its sudden changes, and the net angle. */
+  armSwing: number;
+  armJolt: number;
+  armSweep: number;
+  /** Rotation just before, a wind-up aside, and just after; then its sudden changes. */
+  stirBefore: number;
+  stirAfter: number;
+  joltBefore: number;
+  joltAfter: number;
+  /** The median rate of the last three seconds. */
+  busyness: number;
+  /** The fastest twist of the last three seconds, and of the three before them. */
+  recentTwist: number;
+  earlierTwist: number;
+}
+
+export interface Evidence {
+  measures: Measures;
+  double: boolean;
+  fromMs: number;
+  toMs: number;
+  peakRadS: number;
+  thresholdRadS: number;
+  /** The sensor reached its limit, so the true peak was higher. */
+  clipped: boolean;
+}
+
+/** At this many thresholds a flick is firm, and more counts for nothing. */
+const FIRM = 1.8;
+/** Longer than a swimming stroke or a stride. */
+const CYCLE_MS = 3000;
+/** Keeps the flick's own tails out of what is measured around it. */
+const MARGIN_MS = 40;
+const CLIPPED_TOP = { height: 0.97, share: 0.33, leastMs: 80 };
+
+const angleOf = (span: Rates[], axis: number): number =>
+  Math.abs(sum(span, rates => rates[axis]) * STEP_MS) / 1000;
+const over = (part: number, whole: number): number => part / Math.max(whole, 0.001);
+
+/** What is left of x and z once the part that moves in step with y is taken out. */
+function wobbleOf(span: Rates[]): number {
+  const power = sum(span, ([, y]) => y * y);
+  const inStep = (axis: number): number =>
+    over(
+      sum(span, rates => rates[axis] * rates[1]),
+      power,
+    );
+  const tilt = inStep(0) ** 2 + inStep(2) ** 2;
+  const across = over(
+    sum(span, rates => swing(rates) ** 2),
+    power,
+  );
+  return Math.sqrt(Math.max(0, across - tilt) / (1 + tilt));
+}
+
+export function measure(
+  flicks: Flick[],
+  history: History,
+  thresholdRadS: number,
+  nowMs: number,
+): Evidence {
+  const turns = flicks.flatMap(({ stroke, back }) => [stroke, back]);
+  const { fromMs, direction } = turns[0];
+  const { toMs } = turns[turns.length - 1];
+  const peakRadS = mean(flicks, ({ stroke }) => stroke.peakRadS);
+
+  const spanOf = (turn: Turn): Rates[] => history.between(turn.fromMs, turn.toMs);
+  const before = (ms: number): Rates[] => history.between(fromMs - ms, fromMs - MARGIN_MS);
+  const during = history.between(fromMs, toMs);
+  const after = history.between(toMs + MARGIN_MS, nowMs);
+  const around = history.between(fromMs - 500, nowMs);
+  const recent = before(CYCLE_MS);
+  const earlier = history.between(fromMs - 2 * CYCLE_MS, fromMs - CYCLE_MS);
+  const recentTwist = most(recent.slice(0, -100 / STEP_MS), twist);
+  const windUpAside = (rates: Rates): number =>
+    Math.max(0, speed(rates) - 1.25 * Math.max(0, -direction * rates[1]));
+
+  function isClipped(turn: Turn): boolean {
+    const span = spanOf(turn);
+    const top = span.filter(rates => twist(rates) > CLIPPED_TOP.height * turn.peakRadS).length;
+    return top > CLIPPED_TOP.share * span.length && top * STEP_MS > CLIPPED_TOP.leastMs;
+  }
+
+  const measures: Measures = {
+    softness: Math.max(0, FIRM - peakRadS / thresholdRadS),
+    shortfall: mean(flicks, ({ stroke, back }) =>
+      Math.max(0, 0.9 - over(angleOf(spanOf(back), 1), angleOf(spanOf(stroke), 1))),
+    ),
+    pause: mean(flicks, ({ stroke, back }) => Math.max(0, back.fromMs - stroke.toMs) / 1000),
+    spikiness: 1 - rms(during, twist) / most(turns, turn => turn.peakRadS),
+    offAxis: over(rms(during, swing), rms(during, twist)),
+    wobble: wobbleOf(changes(history.between(fromMs - 50, Math.min(nowMs, toMs + 50)), 50)),
+    armSwing: rms(around, swing) / peakRadS,
+    armJolt: rms(changes(around, 100), swing) / peakRadS,
+    armSweep: over(
+      Math.hypot(angleOf(around, 0), angleOf(around, 2)),
+      (sum(during, twist) * STEP_MS) / 1000,
+    ),
+    stirBefore: rms(before(1500), windUpAside) / peakRadS,
+    stirAfter: rms(after, speed) / peakRadS,
+    joltBefore: rms(changes(before(1000), 100), speed) / peakRadS,
+    joltAfter: rms(changes(after, 50), speed) / peakRadS,
+    busyness: median(recent, speed) / peakRadS,
+    recentTwist: recentTwist / peakRadS,
+    earlierTwist: (earlier.length > 0 ? most(earlier, twist) : recentTwist) / peakRadS,
+  };
+  const double = flicks.length > 1;
+  return {
+    measures,
+    double,
+    fromMs,
+    toMs,
+    peakRadS,
+    thresholdRadS,
+    clipped: turns.some(isClipped),
+  };
+}
