@@ -41,9 +41,14 @@ const folded = (text: string): string =>
  */
 export const drillKey = (drill: Drill): string =>
   folded(drillTitle(drill))
+    .replace(/[()]/g, '')
+    .replace(/\b(\d)[.,](?=\d00(?!\d))/g, '$1')
+    // "Free 100 m" is "100 m free".
+    .replace(/^(\D+) (\d+) ?(?:m|met(?:er|re)s?)?$/, '$2 $1')
     // "4 25" is not "425".
     .replace(/(\d)[ .,_-]+(?=\d)/g, '$1/')
     .replace(/[ .,_-]/g, '')
+    .replace(/(free)style|(back|breast)stroke|butter(fly)/g, '$1$2$3')
     .replace(/(\d)(?:met(?:er|re)s?|m)+(?!\d)/g, '$1');
 
 /** The first known drill stands until the coach chooses. Undefined means a new one. */
@@ -61,7 +66,7 @@ export function checkDrill(form: DrillForm, known: Drill[]): Checked<Drill, Dril
   if (chosen) return { value: chosen };
 
   const name = parseName(form.name, 'drill');
-  const metres = folded(form.distance).replace(/(\d) ?m$/, '$1');
+  const metres = folded(form.distance).replace(/(\d) ?(?:m|met(?:er|re)s?)$/, '$1');
   const distance = parseOptionalCount(metres, MAX_DISTANCE_M, 'A distance in metres');
   if (name.value === undefined || distance.value === undefined) {
     return { problems: { name: name.problem, distance: distance.problem } };

@@ -15,6 +15,8 @@ test.each([
   `1'05''30`,
   `1'05.3"`,
   '65.3s',
+  '1:05.3 s',
+  '00:01:05.30',
   '1m05.3s',
   '1 Min 5.3 Sec',
   '１：０５．３',
@@ -38,6 +40,7 @@ test.each([
   ['1 05', 'not a time'],
   ['1e3', 'not a time'],
   ['1:05:30', 'could mean hours'],
+  ['1:01:05.3', 'could mean hours'],
   ['1:5', '00 to 59'],
   ['1:60', '00 to 59'],
   ['1:05.3001', 'three decimals'],
@@ -63,6 +66,8 @@ test.each([
   '31.2,48.9',
   '0:31.2;\n\n48.90',
   '31.2 / 48.9',
+  '31.2 - 48.9',
+  '31.2 s, 48.9 sec',
 ])('%j is two splits', text =>
   expect(parseSplits(text, 65_300)).toEqual({ value: [31_200, 48_900] }),
 );

@@ -7,7 +7,8 @@ export const TIME_LIMIT_MS = HOUR;
 
 /** Each captures minutes, seconds and decimals. */
 const CLOCK_FORMS = [
-  /^(\d*):(\d+)(?:[.,](\d*))?$/, // 1:05.3
+  /^(\d*):(\d+)(?:[.,](\d*))?(?: ?(?:s|sec|min))?$/, // 1:05.3
+  /^0+:(\d\d):(\d+)[.,](\d+)$/, // 00:01:05.30, from another stopwatch
   /^(\d+)\.(\d\d)[.,](\d+)$/, // 1.05.3
   /^(?:(\d+)')?(\d+)(?:[.,"](\d*))?"?$/, // 65.3 and 1'05"3
 ];
@@ -29,10 +30,10 @@ export function parseSwimTime(text: string, distanceM: number | null = null): Pa
     .replace(/''/g, '"')
     .replace(/ ?([:.,'"]) ?/g, '$1');
   if (plain === '') return { problem: 'Enter a time, such as 1:05.3.' };
-  if (/^\d+:\d+:\d/.test(plain)) {
+  const onClock = CLOCK_FORMS.map(form => form.exec(plain)).find(Boolean);
+  if (!onClock && /^\d+:\d+:\d/.test(plain)) {
     return { problem: 'Two colons could mean hours. Put a point before the tenths: 1:05.3.' };
   }
-  const onClock = CLOCK_FORMS.map(form => form.exec(plain)).find(Boolean);
   const match = onClock ?? WITH_UNITS.exec(plain);
   if (!match) return { problem: 'That is not a time. Type it as 1:05.3 or 65.3.' };
 
@@ -56,12 +57,13 @@ export function parseSwimTime(text: string, distanceM: number | null = null): Pa
 
 export const formatSplits = (splitsMs: number[]): string => splitsMs.map(formatSwimTime).join(', ');
 
-// A comma with no space after it is a decimal mark, unless points already do that job.
+// A comma with no space after it is a decimal mark, unless that makes no time.
 const splitPieces = (text: string): string[] =>
   plainText(text)
-    .split(/,? |,$|[;/]/)
+    .replace(/ (?=s)/g, '')
+    .split(/ - |,? |,$|[;/]/)
     .flatMap(piece =>
-      piece.includes('.') && parseSwimTime(piece).problem ? piece.split(',') : piece,
+      /[.:]/.test(piece) && parseSwimTime(piece).problem ? piece.split(',') : piece,
     )
     .filter(Boolean);
 

@@ -1,4 +1,6 @@
-import { button, launch, refuseWrites, screen, tap, type } from '../../../test/support/app';
+import { fireEvent } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
+import { button, launch, refuseWrites, screen, tap, type, wait } from '../../../test/support/app';
 import { pick, storeAthletes, storedRecords, storeRecord } from '../../../test/support/times';
 import { NEW_DRILL } from '../../domain/performance/drill';
 
@@ -38,6 +40,19 @@ test('a tie marks both times, and dates the best by the first', async () => {
   await open({}, { timeMs: 66_000 }, {});
   expect(rows().filter(row => row.endsWith('best'))).toHaveLength(2);
   expect(screen.getByText('3 Jan 2027, equalled once')).toBeOnTheScreen();
+});
+
+test('a long history finds its best at once, and lists the rest as it is scrolled', async () => {
+  await open(...Array.from({ length: 100 }, (_, index) => ({ timeMs: 69_900 - index * 100 })));
+  expect(
+    screen.getByLabelText('Chart of 100 times, with the best, 1:00.0, marked'),
+  ).toBeOnTheScreen();
+  const list = () => screen.UNSAFE_getAllByType(FlatList).at(-1);
+  for (const listed of [40, 80, 100]) {
+    expect(list().props.data).toHaveLength(listed);
+    fireEvent(list(), 'endReached');
+    await wait();
+  }
 });
 
 test('saving a record unchanged changes nothing', async () => {
