@@ -15,6 +15,8 @@ const variants = StyleSheet.create({
   ...TYPE,
   figure: { ...TYPE.figure, fontVariant: ['tabular-nums'] },
   centred: { textAlign: 'center' },
+  // A name in a right-to-left script would otherwise leave its column.
+  left: { textAlign: 'left' },
 });
 
 export function AppText({
@@ -31,7 +33,7 @@ export function AppText({
   const text = {
     ...props,
     maxFontSizeMultiplier,
-    style: [variants[variant], ink, centred && variants.centred, style],
+    style: [variants[variant], ink, centred ? variants.centred : variants.left, style],
   };
   return <Text {...text} style={atReaderSize(text)} />;
 }

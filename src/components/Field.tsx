@@ -58,7 +58,7 @@ export function TextField({
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}
-        placeholderTextColor={useColors().outline}
+        placeholderTextColor={useColors().muted}
         {...text}
         disableFullscreenUI
         {...props}

@@ -92,7 +92,7 @@ export function SummaryCards({ practice }: { practice: Practice }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  total: { fontSize: 48 },
+  total: { fontSize: 40 },
   name: { flexGrow: 1, flexShrink: 1, marginRight: SPACE.sm },
   value: { fontSize: 24 },
 });

@@ -57,7 +57,9 @@ export function ToastHost(): ReactElement | null {
   useEffect(() => {
     if (isTop) drawToast();
   }, [isTop]);
-  return isTop ? <Toast config={CONFIG} topOffset={top + SPACE.sm} swipeable={false} /> : null;
+  return isTop ? (
+    <Toast type="notice" config={CONFIG} topOffset={top + SPACE.sm} swipeable={false} />
+  ) : null;
 }
 
 const useStyles = themedStyles(colors => ({

@@ -8,7 +8,6 @@ import {
   type DrillField,
   type DrillForm,
 } from '../../domain/performance/drill';
-import { useColors } from '../../hooks/useTheme';
 import type { TypedForm } from '../../hooks/useTypedForm';
 import type { Option } from '../Chips';
 import { TextField } from '../Field';
@@ -27,7 +26,6 @@ export interface DrillFieldsProps {
 /** The drill picker, with the fields for a new drill. */
 export function DrillFields({ form, known }: DrillFieldsProps): ReactElement {
   const { fields, change, problems } = form;
-  const { muted } = useColors();
   const chosen = chosenDrill(fields, known);
   return (
     <>
@@ -44,7 +42,6 @@ export function DrillFields({ form, known }: DrillFieldsProps): ReactElement {
           <TextField
             label="Drill name"
             placeholder="e.g. 100 m free"
-            placeholderTextColor={muted}
             value={fields.name}
             error={problems.name}
             onChangeText={name => change({ name, choice: NEW_DRILL })}

@@ -11,7 +11,6 @@ import { formatSwimTime, parseSwimTime } from '../../domain/performance/swimTime
 import type { HistoryControls } from '../../hooks/useHistory';
 import { useKnownDrills } from '../../hooks/useKnownDrills';
 import { useSave } from '../../hooks/useSave';
-import { useColors } from '../../hooks/useTheme';
 import { useTypedForm } from '../../hooks/useTypedForm';
 
 interface RecordSheetProps extends Pick<HistoryControls, 'save' | 'remove'> {
@@ -45,7 +44,6 @@ function DeleteRecord({ draft, remove, onClose }: RecordSheetProps): ReactElemen
 
 export function RecordSheet(props: RecordSheetProps): ReactElement {
   const { draft, save, onClose } = props;
-  const { muted } = useColors();
   const isNew = draft.timeMs === null;
   const known = useKnownDrills(draft.drill);
   const form = useTypedForm(recordFormOf(draft), typed =>
@@ -74,7 +72,6 @@ export function RecordSheet(props: RecordSheetProps): ReactElement {
         {...FIGURES}
         label="Time"
         placeholder="e.g. 1:05.3"
-        placeholderTextColor={muted}
         value={fields.time}
         error={problems.time}
         onChangeText={time => change({ time })}

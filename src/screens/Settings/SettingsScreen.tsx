@@ -83,7 +83,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             onChange={theme => change({ theme })}
           />
         </Row>
-        <Row label="Time format" hint="For the practice and game clocks" stacked>
+        <Row
+          label="Time format"
+          hint="For the practice and game clocks. Swim times always keep their fractions."
+          stacked
+        >
           <Chips
             label="Time format"
             options={FORMAT_OPTIONS}
