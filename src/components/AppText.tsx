@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { MAX_TEXT_SCALE, TYPE } from '../constants/theme';
 import { useColors } from '../hooks/useTheme';
@@ -19,7 +19,7 @@ const variants = StyleSheet.create({
   left: { textAlign: 'left' },
 });
 
-export function AppText({
+export const AppText = memo(function ThemedText({
   variant = 'body',
   muted,
   centred,
@@ -36,4 +36,4 @@ export function AppText({
     style: [variants[variant], ink, centred ? variants.centred : variants.left, style],
   };
   return <Text {...text} style={atReaderSize(text)} />;
-}
+});

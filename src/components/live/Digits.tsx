@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text } from 'react-native';
 import { formatCountdown, PRECISION_MS, type Precision } from '../../domain/time/format';
 import { useRunningMs, type Reading } from '../../hooks/useRunningMs';
@@ -30,7 +30,11 @@ export interface DigitsLook {
   testID?: string;
 }
 
-export function Digits({ text, size, ...look }: DigitsLook & { text: string }): ReactElement {
+export const Digits = memo(function Figures({
+  text,
+  size,
+  ...look
+}: DigitsLook & { text: string }): ReactElement {
   const [whole, fraction] = text.split('.');
   // The font's own line is far taller than its figures; the margins take the slack back.
   const slack = (size * (LINE_HEIGHT - 1.2)) / 2;
@@ -47,7 +51,7 @@ export function Digits({ text, size, ...look }: DigitsLook & { text: string }): 
       {fraction && <Text style={{ fontSize: size * FRACTION_SCALE }}>.{fraction}</Text>}
     </AppText>
   );
-}
+});
 
 export interface RunningDigitsProps extends DigitsLook {
   reading: Reading;

@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Droplets from 'lucide-react-native/icons/droplets';
-import { memo, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { StatusBar, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { SPACE, TARGET } from '../../constants/theme';
@@ -30,16 +30,13 @@ export interface LiveFrameProps extends GestureHints {
   controls: ReactNode;
 }
 
-const TopBar = memo(function LiveTopBar({
-  onLock,
-  ...hints
-}: GestureHints & { onLock(locked: boolean): void }) {
+const TopBar = memo(function LiveTopBar({ onLock, ...hints }: GestureHints & { onLock(): void }) {
   const navigation = useNavigation();
   return (
     <View style={layout.row}>
       <IconButton label="Go back" icon={ArrowLeft} onPress={navigation.goBack} />
       <GestureIndicator {...hints} />
-      <IconButton label="Wet lock" icon={Droplets} onPress={() => onLock(true)} />
+      <IconButton label="Wet lock" icon={Droplets} onPress={onLock} />
     </View>
   );
 });
@@ -57,6 +54,7 @@ export function LiveFrame({
   const focused = useIsFocused();
   const dark = useAppSelector(root => root.settings.theme === 'dark');
   const [locked, setLocked] = useState(false);
+  const lock = useCallback(() => setLocked(true), []);
   useLiveScreen(timer);
   useAwakeWhileFocused(timer, !over);
 
@@ -67,7 +65,7 @@ export function LiveFrame({
         style={[layout.fill, landscape && styles.sideways, locked && styles.untouchable]}
       >
         <View style={styles.stage}>
-          <TopBar {...hints} onLock={setLocked} />
+          <TopBar {...hints} onLock={lock} />
           <RemoteLostBanner />
           {children}
         </View>

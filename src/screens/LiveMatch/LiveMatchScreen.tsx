@@ -31,8 +31,8 @@ function LiveMatch({ match }: { match: Match }): ReactElement {
       controls={<MatchControls rules={match.rules} finished={match.finished} />}
     >
       <ActiveFigure match={match} />
-      <ModeSwitcher match={match} />
-      <TimeoutsAndUndo match={match} />
+      <ModeSwitcher activeMode={match.mode} />
+      <TimeoutsAndUndo timeoutsLeft={match.timeoutsLeft} finished={match.finished} />
       {dialog}
     </LiveFrame>
   );

@@ -97,16 +97,19 @@ export const MatchControls = memo(function Controls({
   );
 });
 
-export function TimeoutsAndUndo({ match }: { match: Match }): ReactElement {
+export const TimeoutsAndUndo = memo(function Timeouts({
+  timeoutsLeft,
+  finished,
+}: Pick<Match, 'timeoutsLeft' | 'finished'>): ReactElement {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const [home, away] = TEAMS.map(team => (
     <Button
-      label={`${TEAM_NAMES[team]} timeout, ${match.timeoutsLeft[team]} left`}
-      text={`${TEAM_NAMES[team]} T/O (${match.timeoutsLeft[team]})`}
+      label={`${TEAM_NAMES[team]} timeout, ${timeoutsLeft[team]} left`}
+      text={`${TEAM_NAMES[team]} T/O (${timeoutsLeft[team]})`}
       look="tinted"
       maxTextScale={1.1}
-      disabled={match.finished || match.timeoutsLeft[team] === 0}
+      disabled={finished || timeoutsLeft[team] === 0}
       onPress={() => dispatch(matchTimer.send({ type: 'timeout', team }))}
       style={styles.timeout}
     />
@@ -118,4 +121,4 @@ export function TimeoutsAndUndo({ match }: { match: Match }): ReactElement {
       {away}
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { layout } from '../../components/layout';
@@ -6,7 +6,7 @@ import { liveSizeFor } from '../../components/live/Digits';
 import { useLandscape } from '../../components/live/LiveFrame';
 import { Tappable } from '../../components/Tappable';
 import { SPACE } from '../../constants/theme';
-import { MATCH_MODES, MODE_NAMES, type Match } from '../../domain/match/match';
+import { MATCH_MODES, MODE_NAMES, type Match, type MatchMode } from '../../domain/match/match';
 import { useBoxSize } from '../../hooks/useBoxSize';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useColors } from '../../hooks/useTheme';
@@ -16,15 +16,25 @@ import { ModeFigure, widestText } from './ModeFigure';
 
 const OTHER_CLOCK_SIZE = 72;
 
+/** Follows the match by itself, so that a goal does not render the buttons around it. */
+function SmallFigure({ mode, color }: { mode: MatchMode; color: string }): ReactElement | null {
+  const match = useAppSelector(matchTimer.select);
+  return match && <ModeFigure testID={mode} match={match} mode={mode} size={30} color={color} />;
+}
+
 /** Every figure at once. A tap makes one the active mode, which is then shown large. */
-export function ModeSwitcher({ match }: { match: Match }): ReactElement {
+export const ModeSwitcher = memo(function Modes({
+  activeMode,
+}: {
+  activeMode: MatchMode;
+}): ReactElement {
   const styles = useStyles();
   const { onPrimary, text } = useColors();
   const dispatch = useAppDispatch();
   return (
     <View role="radiogroup" aria-label="Mode" style={styles.modes}>
       {MATCH_MODES.map(mode => {
-        const active = mode === match.mode;
+        const active = mode === activeMode;
         const color = active ? onPrimary : text;
         return (
           <Tappable
@@ -35,7 +45,7 @@ export function ModeSwitcher({ match }: { match: Match }): ReactElement {
             onPress={() => dispatch(matchTimer.send({ type: 'mode', mode }))}
             style={[styles.mode, active && styles.activeMode]}
           >
-            <ModeFigure testID={mode} match={match} mode={mode} size={30} color={color} />
+            <SmallFigure mode={mode} color={color} />
             <AppText color={color} allowFontScaling={false} style={styles.modeName}>
               {MODE_NAMES[mode]}
             </AppText>
@@ -44,7 +54,7 @@ export function ModeSwitcher({ match }: { match: Match }): ReactElement {
       })}
     </View>
   );
-}
+});
 
 export function ActiveFigure({ match }: { match: Match }): ReactElement {
   const styles = useStyles();
