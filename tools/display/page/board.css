@@ -77,8 +77,14 @@ main > p {
   --size: min(12vh, 13vw);
 }
 
+.wrapped {
+  white-space: normal;
+  overflow-wrap: anywhere;
+  text-wrap: balance;
+}
+
 .unlit {
-  stroke: #141414;
+  stroke: rgb(255 255 255 / 8%);
   stroke-width: 0.6;
 }
 

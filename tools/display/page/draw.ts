@@ -4,6 +4,10 @@ import { ledsFor, ROWS } from './leds';
 
 const SVG = 'http://www.w3.org/2000/svg';
 const DIMMEST = 0.2;
+/** A lone digit is centred in the room of two, so that 9 is as tall as the 12 beside it. */
+const LEAST_COLUMNS = ledsFor('00').columns;
+/** Text that would have to be smaller than this wraps instead. */
+const LEAST_FIT = 0.6;
 
 /** Strings become text nodes, never markup. */
 function make(
@@ -20,12 +24,13 @@ function make(
 
 function drawPanel({ caption, digits, colour }: Panel): Element {
   const { columns, lit, unlit } = ledsFor(digits);
+  const room = Math.max(columns, LEAST_COLUMNS);
   const figure = make(
     'svg',
     {
       role: 'img',
       'aria-label': digits.trim() || 'blank',
-      viewBox: `-1 -1 ${columns + 1} ${ROWS + 1}`,
+      viewBox: `${(columns - room) / 2 - 1} -1 ${room + 1} ${ROWS + 1}`,
     },
     make('path', { class: 'unlit', d: unlit }),
     ...['glow', 'lit', 'core'].map(layer => make('path', { class: layer, d: lit })),
@@ -34,7 +39,9 @@ function drawPanel({ caption, digits, colour }: Panel): Element {
 }
 
 function shrinkToFit(line: HTMLElement): void {
-  line.style.setProperty('--fit', String(Math.min(1, line.clientWidth / line.scrollWidth)));
+  const fit = Math.min(1, line.clientWidth / line.scrollWidth);
+  line.style.setProperty('--fit', String(Math.max(fit, LEAST_FIT)));
+  line.classList.toggle('wrapped', fit < LEAST_FIT);
 }
 
 export function draw(board: HTMLElement, { panels, footer, brightness }: Face): void {

@@ -51,8 +51,8 @@ function layoutOf(frame: StateFrame, ageMs: number): Layout {
     case 'score': {
       // The colours of the caps.
       const panels: Panel[] = [
-        { caption: TEAM_NAMES.home, digits: String(frame.home).padStart(2), colour: 'white' },
-        { caption: TEAM_NAMES.away, digits: String(frame.away).padStart(2), colour: 'blue' },
+        { caption: TEAM_NAMES.home, digits: String(frame.home), colour: 'white' },
+        { caption: TEAM_NAMES.away, digits: String(frame.away), colour: 'blue' },
       ];
       return { panels, footer: period };
     }
