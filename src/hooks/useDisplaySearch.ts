@@ -7,7 +7,7 @@ import { watchWifi } from '../services/displays/wifi';
 /** Longer than the 5 s that iOS may take to resolve a service. */
 const PATIENCE_MS = 6000;
 
-export interface DisplaySearch {
+interface DisplaySearch {
   /** The search goes on once it is `overdue`, but any display should have answered by then. */
   status: 'noWifi' | 'unsupported' | 'searching' | 'overdue';
   found: NamedAddress[];

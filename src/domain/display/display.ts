@@ -6,7 +6,7 @@ export type Content = (typeof CONTENTS)[number];
 
 export const CONTENT_NAMES: Record<Content, string> = {
   ...MODE_NAMES,
-  practice: 'Practice timer',
+  practice: 'Practice',
   mirror: 'Mirror',
 };
 

@@ -8,6 +8,7 @@ import { AppText } from '../../components/AppText';
 import { Button, IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Chips, optionsFrom } from '../../components/Chips';
+import { Field } from '../../components/Field';
 import { layout } from '../../components/layout';
 import type { Ask } from '../../components/useAsk';
 import type { ToneName } from '../../constants/theme';
@@ -70,25 +71,33 @@ export const DisplayCard = memo(function Tile({
           Last seen {dayjs(lastSeenAt).format('D MMM, HH:mm')}
         </AppText>
       )}
-      <Chips
-        label={`What ${name} shows`}
-        options={CONTENT_OPTIONS}
-        value={display.content}
-        onChange={content => dispatch(assignDisplay(id, { content }))}
-      />
-      <Brightness display={display} />
-      <View style={layout.row}>
-        <Button
-          label={`Identify ${name}`}
-          text="Identify"
-          icon={Zap}
-          look="tinted"
-          disabled={!connected}
-          onPress={() => dispatch(identifyDisplay(id))}
-          style={layout.fill}
-        />
-        <IconButton label={`Edit ${name}`} icon={Pencil} onPress={() => onEdit(display)} />
-        <IconButton label={`Forget ${name}`} icon={Trash2} look="warning" onPress={forget} />
+      <View style={styles.columns}>
+        <View style={styles.contents}>
+          <Field label={display.content === 'mirror' ? 'Shows the same as this phone' : 'Shows'}>
+            <Chips
+              label={`What ${name} shows`}
+              options={CONTENT_OPTIONS}
+              value={display.content}
+              onChange={content => dispatch(assignDisplay(id, { content }))}
+            />
+          </Field>
+        </View>
+        <View style={styles.controls}>
+          <Brightness display={display} />
+          <View style={layout.row}>
+            <Button
+              label={`Identify ${name}`}
+              text="Identify"
+              icon={Zap}
+              look="tinted"
+              disabled={!connected}
+              onPress={() => dispatch(identifyDisplay(id))}
+              style={layout.fill}
+            />
+            <IconButton label={`Edit ${name}`} icon={Pencil} onPress={() => onEdit(display)} />
+            <IconButton label={`Forget ${name}`} icon={Trash2} look="warning" onPress={forget} />
+          </View>
+        </View>
       </View>
     </Card>
   );

@@ -11,16 +11,18 @@ import { useAppSelector } from '../../hooks/useStore';
 import { selectConnectedDisplayCount, selectDisplays } from '../../redux/slices/displays';
 import { DisplayCard } from './DisplayCard';
 import { DisplaySheet } from './DisplaySheet';
-import { JoinWifiNotice, Nearby } from './Nearby';
+import { JoinWifiNotice, Nearby, NoneFoundNotice } from './Nearby';
 
 export function DisplaysScreen(): ReactElement {
   const displays = useAppSelector(selectDisplays);
   const connected = useAppSelector(selectConnectedDisplayCount);
-  const search = useDisplaySearch();
+  const { status, found } = useDisplaySearch();
   const { ask, dialog } = useAsk();
   const [editing, setEditing] = useState<Display | 'new' | null>(null);
   const add = { label: 'Add by address', icon: Plus, onPress: () => setEditing('new') };
   const empty = displays.length === 0;
+  const noneFound = status === 'overdue' && found.length === 0 && connected === 0;
+  const searching = status === 'searching' || status === 'overdue';
 
   return (
     <Screen
@@ -28,7 +30,7 @@ export function DisplaysScreen(): ReactElement {
       subtitle={empty ? undefined : `${connected} of ${displays.length} connected`}
       actions={!empty && <IconButton {...add} look="header" />}
     >
-      {search.status === 'noWifi' && <JoinWifiNotice />}
+      {status === 'noWifi' && <JoinWifiNotice />}
       {empty && (
         <EmptyState
           icon={Monitor}
@@ -39,10 +41,11 @@ export function DisplaysScreen(): ReactElement {
           <Button {...add} />
         </EmptyState>
       )}
+      {noneFound && <NoneFoundNotice />}
       {displays.map(display => (
         <DisplayCard key={display.id} display={display} ask={ask} onEdit={setEditing} />
       ))}
-      <Nearby {...search} saved={displays} />
+      {searching && !noneFound && <Nearby found={found} saved={displays} />}
       {editing && (
         <DisplaySheet
           display={editing === 'new' ? null : editing}

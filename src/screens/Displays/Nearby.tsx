@@ -9,8 +9,7 @@ import { SectionTitle } from '../../components/Group';
 import { layout } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { isSameAddress } from '../../domain/display/address';
-import type { Display, NamedAddress } from '../../domain/display/display';
-import type { DisplaySearch } from '../../hooks/useDisplaySearch';
+import type { NamedAddress } from '../../domain/display/display';
 import { useSave } from '../../hooks/useSave';
 import { useAppDispatch } from '../../hooks/useStore';
 import { addDisplay } from '../../redux/slices/displays';
@@ -25,7 +24,7 @@ export const JoinWifiNotice = (): ReactElement => (
 );
 
 // iOS tells an app nothing when local-network access is refused: the network just looks empty.
-function NoneFoundNotice(): ReactElement {
+export function NoneFoundNotice(): ReactElement {
   const check = 'Check that each display is on, and on the same WiFi as this phone.';
   const allow = 'Then allow this app in Settings, under Privacy & Security, Local Network.';
   if (Platform.OS !== 'ios') return <Notice title="No displays found" detail={check} />;
@@ -47,17 +46,18 @@ function FoundCard({ place }: { place: NamedAddress }): ReactElement {
   );
 }
 
-/** What the search has found that is not saved yet, or else how the search is going. */
-export function Nearby({
-  status,
-  found,
-  saved,
-}: DisplaySearch & { saved: Display[] }): ReactElement | null {
-  if (status === 'noWifi' || status === 'unsupported') return null;
+interface NearbyProps {
+  found: NamedAddress[];
+  saved: NamedAddress[];
+}
+
+/** What the search has found that is not saved yet. */
+export function Nearby({ found, saved }: NearbyProps): ReactElement {
   const unsaved = found.filter(place => !saved.some(display => isSameAddress(display, place)));
-  const reachesAny = found.length > 0 || saved.some(({ connState }) => connState === 'connected');
-  if (status === 'overdue' && !reachesAny) return <NoneFoundNotice />;
-  if (unsaved.length === 0) return <Notice icon={Radar} tone="blue" title="Looking for displays" />;
+  if (unsaved.length === 0) {
+    const title = saved.length === 0 ? 'Looking for displays' : 'Looking for more displays';
+    return <Notice icon={Radar} tone="blue" title={title} />;
+  }
   return (
     <>
       <SectionTitle>Found on this network</SectionTitle>
