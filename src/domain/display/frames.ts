@@ -1,5 +1,6 @@
 import { matchMachine } from '../match/machine';
 import { hasBegun, isMatchUnderWay, newMatch, visibleShotMs, type Match } from '../match/match';
+import { stopwatchMachine, type Stopwatch } from '../performance/stopwatch';
 import { advance } from '../practice/advance';
 import { currentStep, isUnderWay, type Practice } from '../practice/practice';
 import { matchRulesOf, type Settings } from '../settings/settings';
@@ -15,7 +16,7 @@ export interface Scene {
   screen: Source | null;
   match: Match | null;
   practice: Practice | null;
-  stopwatch: { at: number; running: boolean; elapsedMs: number } | null;
+  stopwatch: Stopwatch | null;
   settings: Settings;
 }
 
@@ -68,10 +69,10 @@ const msSinceMidnight = (wallMs: number): number =>
 
 /** Works out the scene once for a moment, and returns what makes each display's frame of it. */
 export function framesAt(scene: Scene, at: number, wallMs: number): FrameFor {
-  const { stopwatch, settings } = scene;
   const match = matchAt(scene, at);
   const practice = scene.practice && advance(scene.practice, at);
-  const running = runningIn({ ...scene, match, practice });
+  const stopwatch = scene.stopwatch && stopwatchMachine.advance(scene.stopwatch, at);
+  const running = runningIn({ ...scene, match, practice, stopwatch });
   const step = practice && practiceFields(practice);
   const drillMs = step?.kind === 'shotDrill' && step.phase !== 'finished' ? step.remainingMs : null;
   const shotSource = foremost(scene, ['match', 'practice']) ?? 'match';
@@ -86,14 +87,14 @@ export function framesAt(scene: Scene, at: number, wallMs: number): FrameFor {
     stopwatch: running.stopwatch,
   };
   const shared = {
-    tenths: settings.clockPrecision === 'tenths',
+    tenths: scene.settings.clockPrecision === 'tenths',
     gameMs: match.gameMs,
     shotMs: shotSource === 'practice' ? drillMs : visibleShotMs(match),
     ...match.score,
     period: match.period,
     final: match.finished,
     currentTimeMs: msSinceMidnight(wallMs),
-    stopwatchMs: stopwatch ? stopwatch.elapsedMs + (stopwatch.running ? at - stopwatch.at : 0) : 0,
+    stopwatchMs: stopwatch?.elapsedMs ?? 0,
     practice: step,
   };
 
