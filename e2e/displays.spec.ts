@@ -1,0 +1,76 @@
+import { powerOffReceivers, powerOnReceiver } from '../test/support/receiver';
+import { expect, test as base } from './support/coach';
+import { openRoutine } from './support/routines';
+
+const test = base.extend({
+  /** A receiver that the app may reach, with its page open as on a television. */
+  tv: async ({ browser, allowedOrigins }, provide) => {
+    const receiver = await powerOnReceiver();
+    allowedOrigins.push(`ws://${receiver.address}`);
+    const page = await browser.newPage({ viewport: { width: 960, height: 540 } });
+    await page.goto(receiver.url);
+    await provide({
+      ...receiver,
+      page,
+      board: page.locator('main'),
+      digits: page.getByRole('img'),
+    });
+    await page.close();
+    await powerOffReceivers();
+  },
+});
+
+async function addDisplay(coach, address) {
+  await coach.tap('Displays', 'Add by address');
+  await coach.field('Address').fill(address);
+  await coach.field('Name').fill('Stand');
+  await coach.tap('Save');
+  await expect(coach.text('Connected')).toBeVisible();
+}
+
+test('a display added by address shows the match, dims, flashes and outlives a power cut', async ({
+  coach,
+  tv,
+}) => {
+  await expect(tv.board).toHaveText(`Waiting for the phone${tv.address}`);
+  await addDisplay(coach, tv.address);
+  await coach.tap('Go back');
+  await expect(coach.button('Displays: 1/1')).toBeVisible();
+  await coach.tap('Match');
+  await expect(tv.digits).toHaveAccessibleName('8:00');
+  await coach.tap('Home +1', 'Home +1', 'Away +1', 'Start');
+  await expect(tv.digits).toHaveAccessibleName(/^7:5\d$/);
+  await coach.tap('Stop');
+  await expect(coach.button('Start')).toBeVisible();
+  await expect(tv.digits).toHaveAccessibleName(await coach.page.getByTestId('time').innerText());
+
+  await coach.tap('Go back', 'Leave and keep it', 'Displays');
+  await tv.powerOff();
+  await expect(coach.text('Retrying')).toBeVisible();
+  await coach.choose('Score');
+  await powerOnReceiver(tv.port);
+  await expect(coach.text('Connected')).toBeVisible();
+  await expect(tv.digits.first()).toHaveAccessibleName('2');
+  await expect(tv.digits.last()).toHaveAccessibleName('1');
+
+  await coach.tap('Decrease brightness of Stand');
+  await expect(tv.board).toHaveCSS('opacity', '0.92');
+  await coach.tap('Identify Stand');
+  await expect.poll(() => tv.page.evaluate('document.getAnimations().length')).toBe(1);
+});
+
+test('a practice label stays text, and the display says when the phone is gone', async ({
+  coach,
+  tv,
+}) => {
+  await addDisplay(coach, tv.address);
+  await coach.tap('Go back');
+  await openRoutine(coach, '5:00 <b>Eggbeater</b> legs');
+  await coach.tap('Start');
+  await expect(tv.board).toContainText('<b>Eggbeater</b>');
+  await expect(tv.digits).toHaveAccessibleName(/^4:5\d$/);
+
+  await coach.page.close();
+  await expect(tv.board).toContainText('No signal from the phone');
+  await expect(tv.digits).toHaveAccessibleName('--:--');
+});
