@@ -1,15 +1,14 @@
 import { test as base, expect } from '@playwright/test';
 import { flickRate } from '../../test/support/motion';
+import { attachGyroscope } from '../../tools/web/chromium';
 
 const DOUBLE_GAP_MS = 450;
 /** The detector wants a calm arm before a flick, and is deaf for a while after a gesture. */
 const CALM_BEFORE_MS = 900;
 const CALM_AFTER_MS = 900;
 
-async function attachGyroscope(page) {
-  await page.context().grantPermissions(['gyroscope', 'accelerometer']);
-  const devtools = await page.context().newCDPSession(page);
-  await devtools.send('Emulation.setSensorOverrideEnabled', { enabled: true, type: 'gyroscope' });
+async function strapOn(page) {
+  const devtools = await attachGyroscope(page);
   // Equal readings in a row are not delivered.
   const noise = () => (Math.random() - 0.5) * 0.1;
 
@@ -29,7 +28,7 @@ async function attachGyroscope(page) {
 
 /** The app as a coach meets it. */
 export async function openApp(page, { url = process.env.APP_URL, gyroscope = true } = {}) {
-  const play = gyroscope ? await attachGyroscope(page) : null;
+  const play = gyroscope ? await strapOn(page) : null;
   // Screens under the top one stay in the page, hidden.
   const visible = locator => locator.filter({ visible: true });
   const button = name => page.getByRole('button', { name, exact: true });

@@ -1,3 +1,4 @@
+import type { CDPSession, Page } from '@playwright/test';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
@@ -16,3 +17,11 @@ export const chromiumOptions = (): { executablePath: string; args: string[] } =>
   executablePath: findChromium(),
   args: ['--disable-quic', '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'],
 });
+
+/** Gives the page a virtual gyroscope. Its readings are set through the session returned. */
+export async function attachGyroscope(page: Page): Promise<CDPSession> {
+  await page.context().grantPermissions(['gyroscope', 'accelerometer']);
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Emulation.setSensorOverrideEnabled', { enabled: true, type: 'gyroscope' });
+  return devtools;
+}
