@@ -64,7 +64,7 @@ describe.each(['format-1'])('what was stored in %s opens whole', format => {
   });
 
   test('a paused practice and a stopped match', async () => {
-    await tap(/^Resume (?!match)/);
+    await tap('Resume practice');
     expectTexts('eggbeater', 'Set 1/3, 2/2 · Round 1/1', '0:35.0', '9:20 left');
     await tap('Go back', 'Leave and keep it', 'Resume match');
     expectTexts('Period 1/3 · Stopped', '7:18', '2–1', 'Home T/O (3)', 'Away T/O (2)');

@@ -1,10 +1,11 @@
 // After a change here, run `npm run db:generate`. Never edit a migration that has been released.
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { CONTENTS } from '../domain/display/display';
+import { SENSITIVITIES } from '../domain/gesture/profile';
 import { MATCH_MODES } from '../domain/match/match';
 import { PRACTICE_PHASES, type MsByKind, type Skip } from '../domain/practice/practice';
+import { REMOTE_ACTIONS } from '../domain/remote/button';
 import { INTERVAL_KINDS, type RoutineItem } from '../domain/routine/routine';
-
-const REMOTE_ACTIONS = ['toggle', 'resetShot', 'nextInterval', 'none'] as const;
 
 export const routines = sqliteTable('routines', {
   id: text().primaryKey(),
@@ -138,9 +139,7 @@ export const displays = sqliteTable('displays', {
   name: text().notNull(),
   host: text().notNull(),
   port: integer().notNull(),
-  content: text({
-    enum: ['shotClock', 'gameTime', 'score', 'currentTime', 'practice', 'mirror'],
-  }).notNull(),
+  content: text({ enum: CONTENTS }).notNull(),
   brightness: integer().notNull(),
   lastSeenAt: integer(),
 });
@@ -148,7 +147,7 @@ export const displays = sqliteTable('displays', {
 /** One row. */
 export const gestureProfiles = sqliteTable('gestureProfiles', {
   id: integer().primaryKey(),
-  sensitivity: text({ enum: ['low', 'medium', 'high'] }).notNull(),
+  sensitivity: text({ enum: SENSITIVITIES }).notNull(),
   /** Null until calibrated. */
   thresholdRadS: real(),
   debounceMs: integer().notNull(),

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { shallowEqual } from 'react-redux';
-import type { Checked, Problems } from '../domain/performance/typed';
+import type { Checked, Problems } from '../domain/text/typed';
 
 export interface TypedForm<Fields, Value, Field extends string> {
   fields: Fields;

@@ -7,7 +7,7 @@ import { useTypedForm } from '../../hooks/useTypedForm';
 import { saveAthlete, selectTeam } from '../../redux/slices/athletes';
 import { TextField } from '../Field';
 import { SwitchRow } from '../Group';
-import { FormSheet } from './FormSheet';
+import { FormSheet } from '../FormSheet';
 
 export interface AthleteSheetProps {
   /** Without one, a new athlete. */

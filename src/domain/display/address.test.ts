@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { formatAddress, parseAddress } from './address';
-import { readDisplayForm } from './display';
+import { checkDisplay } from './display';
 
 test.each([
   ['192.168.1.20', '192.168.1.20:8080'],
@@ -81,14 +81,14 @@ describe('the form', () => {
 
   test('names the display that has the address already, however it is spelled', () => {
     const form = { name: 'x'.repeat(41), address: 'http://Pool-TV.local:8080/' };
-    expect(readDisplayForm(form, others).problems).toEqual({
+    expect(checkDisplay(form, others).problems).toEqual({
       address: '“Display 2” already has this address.',
       name: 'The name has 41 characters; the most is 40.',
     });
   });
 
   test('gives an unnamed display a name that is free', () => {
-    expect(readDisplayForm({ name: ' ', address: 'pool-tv.local:8081' }, others).place).toEqual({
+    expect(checkDisplay({ name: ' ', address: 'pool-tv.local:8081' }, others).value).toEqual({
       name: 'Display 3',
       host: 'pool-tv.local',
       port: 8081,

@@ -1,4 +1,5 @@
 import { MATCH_MODES, MODE_NAMES } from '../match/match';
+import { NAME_LENGTH, parseName, type Checked } from '../text/typed';
 import { isSameAddress, parseAddress, type Address } from './address';
 
 export const CONTENTS = [...MATCH_MODES, 'practice', 'mirror'] as const;
@@ -11,7 +12,6 @@ export const CONTENT_NAMES: Record<Content, string> = {
 };
 
 export const BRIGHTNESS = { min: 1, max: 10 } as const;
-const MAX_NAME_LENGTH = 40;
 
 export type ConnState = 'disconnected' | 'connecting' | 'connected' | 'retrying';
 
@@ -36,7 +36,7 @@ export type Assignment = Pick<SavedDisplay, 'content' | 'brightness'>;
 export const newDisplay = (id: string, { name, host, port }: NamedAddress): SavedDisplay => ({
   id,
   // An announced name can be longer than a typed one.
-  name: [...name].slice(0, MAX_NAME_LENGTH).join(''),
+  name: [...name].slice(0, NAME_LENGTH).join(''),
   host,
   port,
   content: 'mirror',
@@ -54,23 +54,16 @@ export interface DisplayForm {
   address: string;
 }
 
-export type DisplayFormResult =
-  { ok: true; place: NamedAddress } | { ok: false; problems: Partial<DisplayForm> };
-
-export function readDisplayForm(form: DisplayForm, others: NamedAddress[]): DisplayFormResult {
-  const name = form.name.trim().replace(/\s+/g, ' ') || unusedName(others);
-  const { length } = [...name];
+export function checkDisplay(
+  form: DisplayForm,
+  others: NamedAddress[],
+): Checked<NamedAddress, keyof DisplayForm> {
+  const name = parseName(form.name.trim() || unusedName(others), 'display');
   const parsed = parseAddress(form.address);
-  const twin = parsed.ok && others.find(other => isSameAddress(other, parsed.address));
-  if (parsed.ok && !twin && length <= MAX_NAME_LENGTH) {
-    return { ok: true, place: { name, ...parsed.address } };
-  }
-
-  const problems: Partial<DisplayForm> = {};
-  if (!parsed.ok) problems.address = parsed.message;
-  if (twin) problems.address = `“${twin.name}” already has this address.`;
-  if (length > MAX_NAME_LENGTH) {
-    problems.name = `The name has ${length} characters; the most is ${MAX_NAME_LENGTH}.`;
-  }
-  return { ok: false, problems };
+  if (!parsed.ok) return { problems: { name: name.problem, address: parsed.message } };
+  const twin = others.find(other => isSameAddress(other, parsed.address));
+  if (name.value && !twin) return { value: { name: name.value, ...parsed.address } };
+  return {
+    problems: { name: name.problem, address: twin && `“${twin.name}” already has this address.` },
+  };
 }

@@ -1,4 +1,4 @@
-import { parseName, parseOptionalCount, plainText, type Checked } from './typed';
+import { parseName, parseOptionalCount, plainText, type Checked } from '../text/typed';
 
 export interface Athlete {
   id: string;

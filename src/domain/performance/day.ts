@@ -1,6 +1,6 @@
 import dayjs, { type Dayjs } from 'dayjs';
 import customParseFormat from 'dayjs/plugin/customParseFormat';
-import { plainText, type Parsed } from './typed';
+import { plainText, type Parsed } from '../text/typed';
 
 dayjs.extend(customParseFormat);
 

@@ -7,7 +7,7 @@ import {
   type DrillForm,
 } from './drill';
 import { formatSplits, formatSwimTime, parseSplits, parseSwimTime } from './swimTime';
-import type { Checked } from './typed';
+import type { Checked } from '../text/typed';
 
 export interface PerformanceRecord {
   id: string;

@@ -1,6 +1,6 @@
 import { formatElapsed } from '../time/format';
 import { HOUR, MINUTE, SECOND } from '../time/units';
-import { plainText, type Parsed } from './typed';
+import { plainText, type Parsed } from '../text/typed';
 
 /** Every recorded time is under this. */
 export const TIME_LIMIT_MS = HOUR;

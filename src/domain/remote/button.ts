@@ -4,7 +4,8 @@ export type RemoteModel = 'itag' | 'nordic' | 'shelly';
 export const PRESS_KINDS = ['single', 'double', 'long'] as const;
 export type PressKind = (typeof PRESS_KINDS)[number];
 
-export type RemoteAction = 'toggle' | 'resetShot' | 'nextInterval' | 'none';
+export const REMOTE_ACTIONS = ['toggle', 'resetShot', 'nextInterval', 'none'] as const;
+export type RemoteAction = (typeof REMOTE_ACTIONS)[number];
 
 export interface FoundButton {
   deviceId: string;

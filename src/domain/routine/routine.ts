@@ -1,3 +1,4 @@
+import { NAME_LENGTH } from '../text/typed';
 import { HOUR, MINUTE, SECOND } from '../time/units';
 
 export const INTERVAL_KINDS = ['work', 'rest', 'shotDrill'] as const;
@@ -10,7 +11,6 @@ export const KIND_NAMES: Record<IntervalKind, string> = {
 };
 
 export const ROUTINE_LIMITS = {
-  nameLength: 40,
   minStepMs: 5 * SECOND,
   maxStepMs: 60 * MINUTE,
   maxRepeats: 50,
@@ -58,4 +58,4 @@ export const countIntervals = (items: RoutineItem[]): number =>
 const COPY_SUFFIX = ' copy';
 
 export const nameOfCopy = (name: string): string =>
-  [...name].slice(0, ROUTINE_LIMITS.nameLength - COPY_SUFFIX.length).join('') + COPY_SUFFIX;
+  [...name].slice(0, NAME_LENGTH - COPY_SUFFIX.length).join('') + COPY_SUFFIX;

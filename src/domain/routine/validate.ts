@@ -1,3 +1,4 @@
+import { parseName } from '../text/typed';
 import { formatDuration } from '../time/format';
 import {
   ROUTINE_LIMITS as LIMITS,
@@ -26,12 +27,8 @@ const fitsStep = (ms: number): boolean => ms >= LIMITS.minStepMs && ms <= LIMITS
 const fitsRepeats = (repeats: number): boolean =>
   Number.isInteger(repeats) && repeats >= 1 && repeats <= LIMITS.maxRepeats;
 
-export function nameProblem(name: string): string | null {
-  const length = [...name.trim()].length;
-  if (length === 0) return 'Give the routine a name.';
-  if (length <= LIMITS.nameLength) return null;
-  return `The name has ${length} characters; the most is ${LIMITS.nameLength}.`;
-}
+export const nameProblem = (name: string): string | null =>
+  parseName(name, 'routine').problem ?? null;
 
 /** The innermost set whose change each round takes this interval out of range. */
 function overrunningSet(interval: Interval, around: IntervalSet[]): IntervalSet | null {

@@ -7,6 +7,7 @@ import {
   type RoutineHeading,
 } from '../../db/repositories/routines';
 import { nameOfCopy, type RoutineContent } from '../../domain/routine/routine';
+import { tidyName } from '../../domain/text/typed';
 import type { AppThunk, RootState } from '../store';
 import { keepDraft } from './drafts';
 
@@ -40,7 +41,7 @@ export const saveRoutine =
   async (dispatch, getState) => {
     const updatedAt = Date.now();
     const createdAt = getState().routines.find(each => each.id === id)?.createdAt ?? updatedAt;
-    dispatch(saved(await putRoutine({ id, name: name.trim(), items, createdAt, updatedAt })));
+    dispatch(saved(await putRoutine({ id, name: tidyName(name), items, createdAt, updatedAt })));
     dispatch(keepDraft(id, null));
   };
 

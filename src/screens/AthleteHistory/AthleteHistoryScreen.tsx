@@ -11,7 +11,7 @@ import type { ScreenProps } from '../../constants/routes';
 import type { Athlete } from '../../domain/performance/athlete';
 import { drillKey } from '../../domain/performance/drill';
 import type { RecordDraft } from '../../domain/performance/record';
-import { countOf } from '../../domain/performance/typed';
+import { countOf } from '../../domain/text/typed';
 import { useHistory, type HistoryControls } from '../../hooks/useHistory';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectAthlete } from '../../redux/slices/athletes';

@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/Field';
 import { DrillFields } from '../../components/times/DrillFields';
-import { FormSheet } from '../../components/times/FormSheet';
+import { FormSheet } from '../../components/FormSheet';
 import { useAsk } from '../../components/useAsk';
 import { checkRecord, recordFormOf, type RecordDraft } from '../../domain/performance/record';
 import { formatSwimTime, parseSwimTime } from '../../domain/performance/swimTime';

@@ -10,7 +10,7 @@ import { CONTENT_WIDTH, SPACE } from '../../constants/theme';
 import { formatDay } from '../../domain/performance/day';
 import { formatSwimTime } from '../../domain/performance/swimTime';
 import { axisTicks, chartPoints, type Trend } from '../../domain/performance/trend';
-import { countOf } from '../../domain/performance/typed';
+import { countOf } from '../../domain/text/typed';
 import { useColors } from '../../hooks/useTheme';
 import { AXIS_WIDTH, BEST_LABEL_WIDTH, useStyles } from './AthleteHistoryScreen.styles';
 

@@ -9,7 +9,7 @@ import { NO_ATHLETES } from '../../components/times/NoAthletes';
 import { RowList } from '../../components/times/RowList';
 import type { ScreenProps } from '../../constants/routes';
 import { hasFinished } from '../../domain/performance/stopwatch';
-import { countOf } from '../../domain/performance/typed';
+import { countOf } from '../../domain/text/typed';
 import { usePastPractices } from '../../hooks/usePastPractice';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectTeam } from '../../redux/slices/athletes';

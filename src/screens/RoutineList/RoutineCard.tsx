@@ -11,6 +11,7 @@ import { Card } from '../../components/Card';
 import { layout } from '../../components/layout';
 import type { Ask } from '../../components/useAsk';
 import type { RoutineHeading } from '../../db/repositories/routines';
+import { countOf } from '../../domain/text/typed';
 import { formatDuration } from '../../domain/time/format';
 import { useAppDispatch } from '../../hooks/useStore';
 import { deleteRoutine, duplicateRoutine } from '../../redux/slices/routines';
@@ -45,7 +46,7 @@ export const RoutineCard = memo(function RoutineWithActions({
         <View style={layout.fill}>
           <AppText variant="heading">{name}</AppText>
           <AppText variant="caption" muted>
-            {intervalCount === 1 ? '1 interval' : `${intervalCount} intervals`}
+            {countOf(intervalCount, 'interval')}
           </AppText>
         </View>
         <AppText variant="figure" maxFontSizeMultiplier={1.3}>

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Notice } from '../../components/Notice';
 import { DrillFields } from '../../components/times/DrillFields';
-import { FormSheet } from '../../components/times/FormSheet';
+import { FormSheet } from '../../components/FormSheet';
 import { checkDrill, UNTOUCHED_DRILL_FORM } from '../../domain/performance/drill';
 import { hasFinished, type Stopwatch } from '../../domain/performance/stopwatch';
-import { countOf } from '../../domain/performance/typed';
+import { countOf } from '../../domain/text/typed';
 import { useKnownDrills } from '../../hooks/useKnownDrills';
 import { useSave } from '../../hooks/useSave';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';

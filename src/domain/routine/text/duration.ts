@@ -1,6 +1,6 @@
 import { formatDuration } from '../../time/format';
 import { HOUR, MINUTE, SECOND } from '../../time/units';
-import { matchAt } from './characters';
+import { matchAt } from '../../text/characters';
 
 type Meaning = { ms: number } | { doubt: string };
 export type DurationReading = Meaning & { length: number };

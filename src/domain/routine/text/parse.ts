@@ -2,7 +2,7 @@ import { formatDuration } from '../../time/format';
 import { ROUTINE_LIMITS, type RoutineContent } from '../routine';
 import { totalMs } from '../steps';
 import { itemProblems, nameProblem } from '../validate';
-import { LINE_BREAK } from './characters';
+import { LINE_BREAK } from '../../text/characters';
 import { readItems, type ItemsReading } from './items';
 import { readTitle } from './title';
 import { isDecoration, type Token } from './token';

@@ -1,4 +1,4 @@
-import { matchAt } from './characters';
+import { matchAt } from '../../text/characters';
 
 const STRAIGHT = /"([^"\\]*(?:\\.[^"\\]*)*)"/y;
 const CURLY = /[“”„]([^"“”]*)["“”]/y;

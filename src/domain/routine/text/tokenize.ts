@@ -1,5 +1,5 @@
 import { MINUTE } from '../../time/units';
-import { matchAt, plainCharacters } from './characters';
+import { matchAt, plainCharacters } from '../../text/characters';
 import { isDistance, readDuration } from './duration';
 import { readQuoted } from './quotes';
 import { isOneOf, SEND_OFF_WORDS, type Token, type TokenType } from './token';

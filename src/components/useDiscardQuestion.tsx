@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useAsk } from '../useAsk';
+import { useAsk } from './useAsk';
 
 /** `mayDiscard` asks before a form with changes is closed. */
 export function useDiscardQuestion(changed: boolean): {

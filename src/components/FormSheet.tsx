@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '../Button';
-import { layout } from '../layout';
-import { Sheet, type SheetProps } from '../Sheet';
+import { Button } from './Button';
+import { layout } from './layout';
+import { Sheet, type SheetProps } from './Sheet';
 import { useDiscardQuestion } from './useDiscardQuestion';
 
 export interface FormSheetProps extends SheetProps {

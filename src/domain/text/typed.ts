@@ -1,4 +1,4 @@
-import { plainCharacters } from '../routine/text/characters';
+import { plainCharacters } from './characters';
 
 /** What one typed field means, or why it is refused. */
 export type Parsed<Value> =
@@ -10,7 +10,7 @@ export type Problems<Field extends string> = Partial<Record<Field, string>>;
 export type Checked<Value, Field extends string> =
   { value: Value; problems?: undefined } | { value?: undefined; problems: Problems<Field> };
 
-const NAME_LENGTH = 40;
+export const NAME_LENGTH = 40;
 
 // From Devanagari to Malayalam, each script's zero ends in hexadecimal 6.
 const INDIC_DIGITS = /[०-९০-৯੦-੯૦-૯୦-୯௦-௯౦-౯೦-೯൦-൯]/g;
@@ -23,9 +23,11 @@ export const plainText = (text: string): string =>
     .replace(/ +/g, ' ')
     .trim();
 
-export function parseName(text: string, owner: 'athlete' | 'drill'): Parsed<string> {
+export const tidyName = (text: string): string => text.normalize().replace(/\s+/g, ' ').trim();
+
+export function parseName(text: string, owner: string): Parsed<string> {
   if (plainText(text) === '') return { problem: `Give the ${owner} a name.` };
-  const name = text.normalize().replace(/\s+/g, ' ').trim();
+  const name = tidyName(text);
   const { length } = [...name];
   if (length <= NAME_LENGTH) return { value: name };
   return { problem: `The name has ${length} characters; the most is ${NAME_LENGTH}.` };
