@@ -1,6 +1,6 @@
 import type { Evidence } from '../../src/domain/gesture/measures';
 import type { Rates } from '../../src/domain/gesture/history';
-import { brokenLimit } from '../../src/domain/gesture/verdict';
+import { isOutOfBounds } from '../../src/domain/gesture/verdict';
 import { clamp } from '../../src/domain/time/units';
 import { detect } from '../replay/detect';
 import type { Sample } from '../replay/recording';
@@ -23,7 +23,8 @@ const LIFE_WEIGHTS = [
   [6, 1.5],
 ];
 const DECK_WEIGHT = 3;
-const SWIMS = 1200;
+const SWIMS = 3000;
+const WAVES = 400;
 
 /** Everything that the detector would ask the score about. */
 function evidenceIn(samples: Sample[], thresholdRadS: number): Evidence[] {
@@ -34,12 +35,26 @@ function evidenceIn(samples: Sample[], thresholdRadS: number): Evidence[] {
     {
       isSure: () => false,
       faultOf(evidence) {
-        if (!brokenLimit(evidence)) asked.push(evidence);
+        if (!isOutOfBounds(evidence)) asked.push(evidence);
         return 'armMoving';
       },
     },
   );
   return asked;
+}
+
+/** The same movements made slower and larger, as they are in water. */
+const enlarged = (samples: Sample[]): Sample[] =>
+  samples.map(([tMs, x, y, z]) => [1.35 * tMs, 1.4 * x, 1.4 * y, 1.4 * z]);
+
+/** Played backwards, a recording is new motion, and as little a flick. */
+const reversed = (samples: Sample[]): Sample[] =>
+  samples.map(([tMs, x, y, z]): Sample => [-tMs, x, y, z]).reverse();
+
+/** A hand that turns to and fro, five times or more. */
+function modelWave({ between, oneOf }: Dice): Motion {
+  const [turnMs, radS, turns] = [between(120, 700), between(6.2, 13), oneOf([5, 6, 7, 8])];
+  return tMs => [0, radS * Math.sin(Math.PI * clamp((tMs - 2000) / turnMs, 0, turns)), 0];
 }
 
 /** Twists cut out of real life, so that the score cannot take "looks modelled" for "is meant". */
@@ -69,13 +84,16 @@ export function gatherExamples(dice: Dice, life: Recording[]): Example[] {
     found.forEach(evidence => examples.push({ evidence, meant, weight }));
 
   for (const recording of life) {
+    const stake = isOnDeck(recording) ? DECK_WEIGHT : 1;
     for (const [thresholdRadS, weight] of LIFE_WEIGHTS) {
       const found = evidenceIn(recording.samples, thresholdRadS);
-      add(found, false, weight * (isOnDeck(recording) ? DECK_WEIGHT : 1));
+      add(found, false, weight * stake);
     }
+    add(evidenceIn(reversed(recording.samples), 5), false, 0.7 * stake);
+    add(evidenceIn(enlarged(recording.samples), THRESHOLD_RAD_S), false, 0.4);
   }
   for (let swim = 0; swim < SWIMS; swim++) {
-    const motion = modelSwim(dice, dice.oneOf(STROKE_NAMES), 2000, 8000);
+    const motion = modelSwim(dice, dice.oneOf(STROKE_NAMES), 2000, dice.between(3000, 8000));
     add(
       evidenceIn(
         sampled(motion, 11_000, () => 40),
@@ -86,15 +104,28 @@ export function gatherExamples(dice: Dice, life: Recording[]): Example[] {
     );
   }
 
+  for (let wave = 0; wave < WAVES; wave++) {
+    add(
+      evidenceIn(
+        sampled(modelWave(dice), 9000, () => 40),
+        THRESHOLD_RAD_S,
+      ),
+      false,
+      1,
+    );
+  }
+
   const conditions: [Condition, count: number, weight: number][] = [
-    [{ activity: 'standing', style: 'crisp', flicks: 1, retries: 0.2 }, 6000, 0.5],
-    [{ activity: 'walking', style: 'crisp', flicks: 1, retries: 0.1 }, 6000, 0.5],
+    [{ activity: 'standing', style: 'crisp', flicks: 1, retries: 0.2 }, 14_000, 0.4],
+    [{ activity: 'walking', style: 'crisp', flicks: 1, retries: 0.1 }, 10_000, 0.33],
     [{ activity: 'standing', style: 'crisp', flicks: 2, retries: 0.2 }, 3000, 0.5],
-    [{ activity: 'walking', style: 'crisp', flicks: 2, retries: 0.1 }, 3000, 0.7],
-    [{ activity: 'standing', style: 'broad', flicks: 1, retries: 0.2 }, 3000, 0.5],
+    [{ activity: 'walking', style: 'crisp', flicks: 2, retries: 0.1 }, 4000, 0.8],
+    [{ activity: 'standing', style: 'broad', flicks: 1, retries: 0.15 }, 6000, 0.4],
     [{ activity: 'standing', style: 'untrained', flicks: 1, retries: 0.2 }, 2000, 0.25],
     [{ activity: 'standing', style: 'untrained', flicks: 2 }, 1000, 0.4],
     [{ activity: 'standing', style: realTwists(dice, life), flicks: 1 }, 2000, 0.2],
+    [{ activity: 'sitting', style: 'crisp', flicks: 1 }, 5000, 0.4],
+    [{ activity: 'stairs', style: 'crisp', flicks: 1 }, 2000, 0.2],
     // More than two in a row is a shake, as of water off the hand.
     [{ activity: 'standing', style: 'crisp', flicks: 4 }, 500, 0.2],
   ];
@@ -106,6 +137,9 @@ export function gatherExamples(dice: Dice, life: Recording[]): Example[] {
       const found = evidenceIn(samples, THRESHOLD_RAD_S);
       // Until its third flick, a shake is a double.
       add(meant ? found.filter(isTheGesture) : found.slice(1), meant, weight);
+      // Half of a double, taken for a single, would stop a clock that was to be reset.
+      const isHalf = ({ double, toMs }: Evidence): boolean => !double && toMs > PEAK_MS;
+      if (condition.flicks === 2) add(found.filter(isHalf), false, 0.1 * weight);
     }
   }
   return examples;

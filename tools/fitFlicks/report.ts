@@ -26,6 +26,7 @@ const GROUPS: Record<string, (recording: Recording) => boolean> = {
 const conditionsAt = (thresholdRadS: number): Record<string, Condition> => ({
   'standing, single': { activity: 'standing', style: 'crisp', flicks: 1 },
   'standing, double': { activity: 'standing', style: 'crisp', flicks: 2 },
+  'standing, second try': { activity: 'standing', style: 'crisp', flicks: 1, retries: 1 },
   'standing, broad': { activity: 'standing', style: 'broad', flicks: 1 },
   'standing, untrained': { activity: 'standing', style: 'untrained', flicks: 1 },
   'standing, untrained, clipped': {

@@ -3,12 +3,12 @@ import { inputsOf, type Weights } from '../../src/domain/gesture/score';
 import type { Example } from './examples';
 import type { Dice } from './models/motion';
 
-const UNITS = 8;
-const STEPS = 4_000_000;
+const UNITS = 10;
+const STEPS = 8_000_000;
 const FIRST_RATE = 0.01;
-const DECAY = 0.0001;
+const DECAY = 0.0002;
 /** Log-odds that a flick must have to spare: a false trigger costs more than a second try. */
-const CAUTION = 0.8;
+const CAUTION = 1.1;
 
 const rounded = (value: number): number => Number(value.toFixed(3));
 

@@ -8,9 +8,9 @@ export const PEAK_MS = 6500;
 const LENGTH_MS = 8700;
 const NEAR_MS = 250;
 
-/** A kind of gesture, laid over a real recording of a person standing or walking. */
+/** A kind of gesture, laid over a real recording. */
 export interface Condition {
-  activity: 'standing' | 'walking';
+  activity: 'standing' | 'sitting' | 'walking' | 'stairs';
   style: GestureShape['style'] | ((peakRadS: number) => Motion);
   flicks: number;
   /** The share of trials with an earlier try shortly before. */
@@ -39,8 +39,8 @@ export function* trialsOf(
       gesture(PEAK_MS, thresholdRadS * dice.between(1.2, style === 'crisp' ? 2.6 : 2)),
     ];
     if (dice.chance(retries)) {
-      const earlierMs = PEAK_MS - 500 * flicks - dice.between(1000, 4000);
-      motions.push(gesture(earlierMs, thresholdRadS * dice.between(0.7, 1.8)));
+      const earlierMs = PEAK_MS - 500 * flicks - dice.between(700, 3000);
+      motions.push(gesture(earlierMs, thresholdRadS * dice.between(0.6, 1.5)));
     }
     // The rates of the recordings, so that the rate itself is no evidence.
     const stepMs = dice.oneOf([20, 40, 50]);
@@ -48,7 +48,11 @@ export function* trialsOf(
   }
 }
 
-export const isHit = (gestures: Gesture[], { flicks }: Condition): boolean =>
-  gestures.length === 1 &&
-  gestures[0].kind === (flicks === 1 ? 'single' : 'double') &&
-  Math.abs(gestures[0].atMs - PEAK_MS) <= NEAR_MS;
+export function isHit(gestures: Gesture[], { flicks, retries }: Condition): boolean {
+  const found = retries ? gestures.slice(-1) : gestures;
+  return (
+    found.length === 1 &&
+    found[0].kind === (flicks === 1 ? 'single' : 'double') &&
+    Math.abs(found[0].atMs - PEAK_MS) <= NEAR_MS
+  );
+}

@@ -2,8 +2,8 @@ import { readAttempt, SETTLE_MS, type Flick } from './attempt';
 import { GAP_MS, History } from './history';
 import { measure, type Evidence } from './measures';
 import type { MissReason } from './missReasons';
-import { TurnTracker, type Turn } from './turns';
-import { brokenLimit, createJudge, type Judge } from './verdict';
+import { mayBeFlick, TurnTracker, type Turn } from './turns';
+import { createJudge, isFromStillArm, isOutOfBounds, type Judge } from './verdict';
 import weights from './weights.json';
 
 export type { MissReason };
@@ -87,18 +87,22 @@ export function createFlickDetector(
     if (reading === 'waiting') return;
     if (reading === 'windUp') return drop(null);
     if (reading === 'noReturn') return drop(isFast(stroke) ? reading : null);
-    if (!isFast(stroke)) {
-      return drop(stroke.peakRadS > NEAR_SHARE * thresholdRadS ? 'tooSoft' : null);
-    }
 
     const { flicks, ripe } = reading;
     const measured = (untilMs: number): Evidence =>
       measure(flicks, history, thresholdRadS, untilMs);
+    if (!isFast(stroke)) {
+      if (stroke.peakRadS <= NEAR_SHARE * thresholdRadS) return drop(null);
+      if (!ripe && !turns.finished.some(isFast)) return;
+      // A try that was only too soft must not count against the next.
+      if (ripe && flicks.length === 1 && isFromStillArm(measured(nowMs))) history.forget();
+      return drop('tooSoft');
+    }
     if (heard !== stroke) {
-      const hopeless = brokenLimit(measured(flicks[0].back.toMs));
-      if (hopeless) return drop(hopeless);
       heard = stroke;
-      onEvent({ type: 'heard', ...stamp(stroke) });
+      if (!isOutOfBounds(measured(flicks[0].back.toMs))) {
+        onEvent({ type: 'heard', ...stamp(stroke) });
+      }
     }
     if (ripe) {
       const fault = judge.faultOf(measured(nowMs));
@@ -152,7 +156,7 @@ export function createFlickDetector(
 
   function undecidedSinceMs(): number | null {
     const { finished, open } = turns;
-    const turn = finished.find(isFast) ?? (open && open.briskMs < Infinity ? open : null);
+    const turn = finished.find(isFast) ?? (open && mayBeFlick(open) ? open : null);
     return turn && Math.floor(turn.fromMs);
   }
 

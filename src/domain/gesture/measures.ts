@@ -1,6 +1,20 @@
 import type { Flick } from './attempt';
 import { STEP_MS, type History, type Rates } from './history';
-import { changes, mean, median, most, rms, speed, sum, swing, twist } from './rates';
+import {
+  angleOf,
+  changes,
+  mean,
+  median,
+  most,
+  over,
+  rangeOf,
+  rms,
+  speed,
+  sum,
+  swing,
+  twist,
+  wobbleOf,
+} from './rates';
 import type { Turn } from './turns';
 
 /** What sets a flick apart. Each is near zero for a clean one; rates are shares of its peak. */
@@ -13,10 +27,15 @@ export interface Measures {
   pause: number;
   /** How far the flick as a whole stays below its fastest instant, as in a knock or a clap. */
   spikiness: number;
+  /** How far each turn's peak lies from its middle. */
+  lopsidedness: number;
+  /** How unlike the two strokes of a double are, in speed and direction. */
+  mismatch: number;
   /** Rotation across the forearm, over rotation about it. */
   offAxis: number;
-  /** How far the axis wanders. A phone that sits crooked adds nothing to this. */
+  /** How far the axis wanders, and its quickest part. A crooked holder adds nothing to these. */
   wobble: number;
+  quickWobble: number;
   /** Around the flick and across the forearm: the rate, its sudden changes, and the net angle. */
   armSwing: number;
   armJolt: number;
@@ -26,8 +45,14 @@ export interface Measures {
   stirAfter: number;
   joltBefore: number;
   joltAfter: number;
+  /** The part of `stirAfter` that is about the forearm. */
+  twistAfter: number;
   /** The median rate of the last three seconds. */
   busyness: number;
+  /** Their mean rate about the forearm alone. */
+  twistBefore: number;
+  /** Radians through which the arm has ranged in them, across the forearm. */
+  armTravel: number;
   /** The fastest twist of the last three seconds, and of the three before them. */
   recentTwist: number;
   earlierTwist: number;
@@ -42,6 +67,8 @@ export interface Evidence {
   thresholdRadS: number;
   /** The sensor reached its limit, so the true peak was higher. */
   clipped: boolean;
+  /** How much is known of the three seconds before. */
+  seenBeforeMs: number;
 }
 
 /** At this many thresholds a flick is firm, and more counts for nothing. */
@@ -52,25 +79,7 @@ const CYCLE_MS = 3000;
 const MARGIN_MS = 40;
 const CLIPPED_TOP = { height: 0.97, share: 0.33, leastMs: 80 };
 
-const angleOf = (span: Rates[], axis: number): number =>
-  Math.abs(sum(span, rates => rates[axis]) * STEP_MS) / 1000;
-const over = (part: number, whole: number): number => part / Math.max(whole, 0.001);
-
-/** What is left of x and z once the part that moves in step with y is taken out. */
-function wobbleOf(span: Rates[]): number {
-  const power = sum(span, ([, y]) => y * y);
-  const inStep = (axis: number): number =>
-    over(
-      sum(span, rates => rates[axis] * rates[1]),
-      power,
-    );
-  const tilt = inStep(0) ** 2 + inStep(2) ** 2;
-  const across = over(
-    sum(span, rates => swing(rates) ** 2),
-    power,
-  );
-  return Math.sqrt(Math.max(0, across - tilt) / (1 + tilt));
-}
+const rateOf = ({ stroke }: Flick): number => stroke.direction * stroke.peakRadS;
 
 export function measure(
   flicks: Flick[],
@@ -85,7 +94,8 @@ export function measure(
 
   const spanOf = (turn: Turn): Rates[] => history.between(turn.fromMs, turn.toMs);
   const before = (ms: number): Rates[] => history.between(fromMs - ms, fromMs - MARGIN_MS);
-  const during = history.between(fromMs, toMs);
+  const padded = (ms: number): Rates[] => history.between(fromMs - ms, Math.min(nowMs, toMs + ms));
+  const during = padded(0);
   const after = history.between(toMs + MARGIN_MS, nowMs);
   const around = history.between(fromMs - 500, nowMs);
   const recent = before(CYCLE_MS);
@@ -106,9 +116,14 @@ export function measure(
       Math.max(0, 0.9 - over(angleOf(spanOf(back), 1), angleOf(spanOf(stroke), 1))),
     ),
     pause: mean(flicks, ({ stroke, back }) => Math.max(0, back.fromMs - stroke.toMs) / 1000),
-    spikiness: 1 - rms(during, twist) / most(turns, turn => turn.peakRadS),
+    spikiness: 1 - over(rms(during, twist), most(during, twist)),
+    lopsidedness: mean(turns, turn =>
+      Math.abs(over(turn.peakMs - turn.fromMs, turn.toMs - turn.fromMs) - 0.5),
+    ),
+    mismatch: Math.abs(rateOf(flicks[flicks.length - 1]) - rateOf(flicks[0])) / peakRadS,
     offAxis: over(rms(during, swing), rms(during, twist)),
-    wobble: wobbleOf(changes(history.between(fromMs - 50, Math.min(nowMs, toMs + 50)), 50)),
+    wobble: wobbleOf(changes(padded(50), 50)),
+    quickWobble: wobbleOf(changes(changes(padded(100), 80), 80)),
     armSwing: rms(around, swing) / peakRadS,
     armJolt: rms(changes(around, 100), swing) / peakRadS,
     armSweep: over(
@@ -119,7 +134,10 @@ export function measure(
     stirAfter: rms(after, speed) / peakRadS,
     joltBefore: rms(changes(before(1000), 100), speed) / peakRadS,
     joltAfter: rms(changes(after, 50), speed) / peakRadS,
+    twistAfter: rms(after, twist) / peakRadS,
     busyness: median(recent, speed) / peakRadS,
+    twistBefore: rms(recent, twist) / peakRadS,
+    armTravel: Math.hypot(rangeOf(recent, 0), rangeOf(recent, 2)),
     recentTwist: recentTwist / peakRadS,
     earlierTwist: (earlier.length > 0 ? most(earlier, twist) : recentTwist) / peakRadS,
   };
@@ -132,5 +150,6 @@ export function measure(
     peakRadS,
     thresholdRadS,
     clipped: turns.some(isClipped),
+    seenBeforeMs: recent.length * STEP_MS,
   };
 }

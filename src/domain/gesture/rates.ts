@@ -24,3 +24,32 @@ export const most: Summary = (items, valueOf) =>
   items.reduce((highest, item) => Math.max(highest, valueOf(item)), 0);
 export const median: Summary = (items, valueOf) =>
   new Float64Array(items.map(valueOf)).sort()[Math.floor(items.length / 2)] ?? 0;
+
+/** Radians about an axis from the start of a span to its end. */
+export const angleOf = (span: Rates[], axis: number): number =>
+  Math.abs(sum(span, rates => rates[axis]) * STEP_MS) / 1000;
+
+export const over = (part: number, whole: number): number => part / Math.max(whole, 0.001);
+
+/** What is left of x and z once the part that moves in step with y is taken out. */
+export function wobbleOf(span: Rates[]): number {
+  const power = sum(span, ([, y]) => y * y);
+  const inStep = (axis: number): number =>
+    over(
+      sum(span, rates => rates[axis] * rates[1]),
+      power,
+    );
+  const tilt = inStep(0) ** 2 + inStep(2) ** 2;
+  const across = over(
+    sum(span, rates => swing(rates) ** 2),
+    power,
+  );
+  return Math.sqrt(Math.max(0, across - tilt) / (1 + tilt));
+}
+
+/** Radians about an axis between the two furthest points of a span. */
+export function rangeOf(span: Rates[], axis: number): number {
+  let angle = 0;
+  const angles = span.map(rates => (angle += (rates[axis] * STEP_MS) / 1000));
+  return Math.max(0, ...angles) - Math.min(0, ...angles);
+}

@@ -8,7 +8,9 @@ const RETURN_SHARE = 0.5;
 const EDGE_SHARE = 0.25;
 const TOP_SHARE = 0.7;
 /** This long under the threshold ends a run. */
-const LULL_MS = 400;
+const LULL_MS = 300;
+/** No wrist turns one way for longer. */
+const LONGEST_MS = 1000;
 
 /** One unbroken rotation of the forearm, one way. */
 export interface Turn {
@@ -25,6 +27,9 @@ export interface Turn {
   /** How long the arm had kept passing the threshold when this turn last did. */
   runMs: number;
 }
+
+export const mayBeFlick = ({ briskMs, toMs }: Turn): boolean =>
+  briskMs <= toMs && toMs - briskMs <= LONGEST_MS;
 
 /** Trims the slow rotation that the arm adds to either end, and finds the middle of the top. */
 function outline(turn: Turn, history: History): Turn {
@@ -51,7 +56,7 @@ function outline(turn: Turn, history: History): Turn {
 export class TurnTracker {
   /** The turn under way, as far as it has come. */
   open: Turn | null = null;
-  /** Finished turns that were brisk, oldest first. Their reader takes them out. */
+  /** Finished turns that may be part of a flick, oldest first. Their reader takes them out. */
   readonly finished: Turn[] = [];
   private lastRadS = 0;
   private readonly run = { fromMs: -Infinity, toMs: -Infinity };
@@ -99,7 +104,7 @@ export class TurnTracker {
 
   close(): void {
     const { open } = this;
-    if (open && open.briskMs < Infinity) this.finished.push(outline(open, this.history));
+    if (open && mayBeFlick(open)) this.finished.push(outline(open, this.history));
     this.open = null;
   }
 

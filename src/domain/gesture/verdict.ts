@@ -10,29 +10,41 @@ export interface Judge {
 }
 
 /** What passes for a still arm at medium sensitivity. */
-const STILL = { thresholdRadS: 6, beforeRadS: 0.3, afterRadS: 0.7, offAxis: 0.8 };
+const STILL = { thresholdRadS: 6, beforeRadS: 0.3, afterRadS: 0.7, rebound: 0.14, offAxis: 0.6 };
 const CLIPPED_ALLOWANCE = 1.5;
+const SWIM = { leastRadS: 1.5, travelRad: 2.6, echo: 0.85 };
+const MOST = { offAxis: 1.2, stirBefore: 0.6, stirAfter: 0.55 };
+/** The score needs to know what the arm was doing. */
+const LEAST_SEEN_MS = 200;
 const SURE_SCORE = 2.5;
 
-/** Limits that no score can make up for. */
-export function brokenLimit({ measures }: Evidence): MissReason | null {
-  const { offAxis, stirBefore, stirAfter, recentTwist, earlierTwist, busyness } = measures;
-  if (offAxis > CLIPPED_ALLOWANCE * STILL.offAxis) return 'offAxis';
-  if (Math.max(stirBefore, stirAfter) > 0.55) return 'armMoving';
-  // Swimming: the arm never rests, and every stroke has a twist much like this one.
-  if (Math.min(recentTwist, earlierTwist) > 0.6 && busyness > 0.2) return 'armMoving';
-  return null;
+/** The arm never rests, and either ranges further than in any walk or twists like this each cycle. */
+function isSwimming({ measures, peakRadS }: Evidence): boolean {
+  const { busyness, armTravel, recentTwist, earlierTwist } = measures;
+  const echo = Math.min(recentTwist, earlierTwist);
+  return busyness * peakRadS > SWIM.leastRadS && (armTravel > SWIM.travelRad || echo > SWIM.echo);
+}
+
+/** Limits that no score can make up for. No swimming stroke holds two flicks. */
+export function isOutOfBounds(evidence: Evidence): boolean {
+  const { offAxis, stirBefore, stirAfter } = evidence.measures;
+  return (
+    offAxis > MOST.offAxis ||
+    stirBefore > MOST.stirBefore ||
+    stirAfter > MOST.stirAfter ||
+    (!evidence.double && isSwimming(evidence))
+  );
 }
 
 /** From an arm at rest, and back to rest, a twist of any shape is meant. */
-function isFromStillArm({ measures, peakRadS, thresholdRadS, clipped }: Evidence): boolean {
+export function isFromStillArm({ measures, peakRadS, thresholdRadS, clipped }: Evidence): boolean {
   const allowance = clipped ? CLIPPED_ALLOWANCE : 1;
   // Whoever needs a low threshold twists slowly and loosely too.
   const looseness = allowance * Math.max(1, STILL.thresholdRadS / thresholdRadS);
   return (
     measures.stirBefore * peakRadS < looseness * STILL.beforeRadS &&
-    measures.stirAfter * peakRadS < looseness * STILL.afterRadS &&
-    measures.offAxis < allowance * STILL.offAxis
+    measures.stirAfter < Math.max(STILL.rebound, (looseness * STILL.afterRadS) / peakRadS) &&
+    measures.offAxis < Math.min(looseness * STILL.offAxis, MOST.offAxis)
   );
 }
 
@@ -45,7 +57,10 @@ function likeliestFault({ measures }: Evidence): MissReason {
 
 export function createJudge(weights: Weights): Judge {
   const passes = (evidence: Evidence, leastScore: number): boolean =>
-    !brokenLimit(evidence) && (isFromStillArm(evidence) || scoreOf(evidence, weights) > leastScore);
+    isFromStillArm(evidence) ||
+    (evidence.seenBeforeMs >= LEAST_SEEN_MS &&
+      !isOutOfBounds(evidence) &&
+      scoreOf(evidence, weights) > leastScore);
   return {
     faultOf: evidence => (passes(evidence, 0) ? null : likeliestFault(evidence)),
     isSure: evidence => passes(evidence, SURE_SCORE),

@@ -93,7 +93,7 @@ function modelFlick(
   }
 
   const strokeMs = between(...style.strokeMs);
-  const peakShare = between(0.42, 0.58);
+  const peakShare = between(0.38, 0.62);
   const fromMs = peakMs - peakShare * strokeMs;
   twist(fromMs, strokeMs, 1, peakShare);
 
