@@ -26,6 +26,7 @@ export function listenForFlicks(options: DetectorOptions, listener: FlickListene
   const detector = createFlickDetector(options, listener.onEvent);
   let watchdog: ReturnType<typeof setInterval> | null = null;
   let silentTurns = 0;
+  let sinceMs: number | null = null;
 
   function stopWatchdog(): void {
     if (watchdog !== null) clearInterval(watchdog);
@@ -33,11 +34,12 @@ export function listenForFlicks(options: DetectorOptions, listener: FlickListene
   }
 
   function followDecision(): void {
-    const undecided = detector.undecidedSinceMs() !== null;
-    if (undecided && watchdog === null) watchdog = setInterval(settleIfSilent, SILENCE_MS);
-    if (undecided || watchdog === null) return;
-    stopWatchdog();
-    listener.onDecided?.();
+    const earlierMs = sinceMs;
+    sinceMs = detector.undecidedSinceMs();
+    if (sinceMs === null) stopWatchdog();
+    else watchdog ??= setInterval(settleIfSilent, SILENCE_MS);
+    // A busy arm always has some turn undecided, and a horn must not wait for the later ones.
+    if (earlierMs !== null && earlierMs !== sinceMs) listener.onDecided?.();
   }
 
   function settleIfSilent(): void {
