@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -53,10 +53,14 @@ export function PeakBars({ peaksRadS }: { peaksRadS: number[] }): ReactElement {
 export function Calibrator({ onEnd }: { onEnd(peaksRadS: number[] | null): void }): ReactElement {
   const dispatch = useAppDispatch();
   const [calibration, setCalibration] = useState(NEW_CALIBRATION);
+  // After a stall, several flicks can arrive before the next render.
+  const latest = useRef(calibration);
 
   useFlickListening(CALIBRATION_DETECTOR, {
     onEvent(event) {
-      const next = recordFlick(calibration, event);
+      const next = recordFlick(latest.current, event);
+      if (next === latest.current) return;
+      latest.current = next;
       const done = next.peaksRadS.length === CALIBRATION_FLICKS;
       setCalibration(next);
       if (event.type === 'gesture' && !next.askAgain) dispatch(confirm(done ? 'skip' : 'start'));

@@ -2,6 +2,10 @@ import { RADIUS, SPACE } from '../../constants/theme';
 import { themedStyles } from '../../hooks/useTheme';
 
 export const useStyles = themedStyles(colors => ({
+  /** Side by side on a phone that lies on its side, as it does on a forearm. */
+  halves: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: 250, gap: SPACE.sm },
+  middle: { justifyContent: 'center' },
   peakTrack: {
     flex: 1,
     height: 20,

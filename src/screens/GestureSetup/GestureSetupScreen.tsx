@@ -1,8 +1,5 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactElement } from 'react';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { View } from 'react-native';
 import { Chips, optionsFrom } from '../../components/Chips';
 import { Group, Row, SwitchRow } from '../../components/Group';
 import { NO_SENSOR_NOTE } from '../../components/live/GestureIndicator';
@@ -12,8 +9,8 @@ import type { GestureProfile, Sensitivity } from '../../domain/gesture/profile';
 import { useAwakeWhileFocused } from '../../hooks/useLiveScreen';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { changeGestureProfile } from '../../redux/slices/gestures';
-import { Calibrator, inRadS, PeakBars } from './Calibrator';
-import { FlickPicture } from './FlickPicture';
+import { CalibrationCard } from './CalibrationCard';
+import { useStyles } from './GestureSetupScreen.styles';
 import { LiveTest } from './LiveTest';
 
 const SENSITIVITY_OPTIONS = optionsFrom<Sensitivity>({
@@ -23,19 +20,14 @@ const SENSITIVITY_OPTIONS = optionsFrom<Sensitivity>({
 });
 
 export function GestureSetupScreen(): ReactElement {
+  const styles = useStyles();
   const dispatch = useAppDispatch();
   const profile = useAppSelector(root => root.gestures.profile);
   const sensorAvailable = useAppSelector(root => root.gestures.sensorAvailable);
   const [calibrating, setCalibrating] = useState(false);
-  const [peaksRadS, setPeaksRadS] = useState<number[] | null>(null);
   const change = (changed: Partial<GestureProfile>): void =>
     dispatch(changeGestureProfile(changed));
   useAwakeWhileFocused('gestureSetup', sensorAvailable);
-
-  function endCalibration(peaks: number[] | null): void {
-    setPeaksRadS(peaks);
-    setCalibrating(false);
-  }
 
   if (!sensorAvailable) {
     return (
@@ -45,36 +37,16 @@ export function GestureSetupScreen(): ReactElement {
     );
   }
 
-  const { thresholdRadS } = profile;
   return (
     <Screen title="Gesture Setup">
-      <Card>
-        <FlickPicture />
-        <AppText centred>
-          Strap the phone along your forearm. With your arm still, twist your wrist fast, as you
-          would turn a key, and straight back.
-        </AppText>
-        {calibrating ? (
-          <Calibrator onEnd={endCalibration} />
-        ) : (
-          <>
-            {peaksRadS && <PeakBars peaksRadS={peaksRadS} />}
-            {thresholdRadS !== null && (
-              <Notice
-                tone="green"
-                icon={CircleCheck}
-                title={`Calibrated to ${inRadS(thresholdRadS)}`}
-              />
-            )}
-            <Button
-              label={thresholdRadS === null ? 'Calibrate' : 'Calibrate again'}
-              look={thresholdRadS === null ? 'primary' : 'tinted'}
-              onPress={() => setCalibrating(true)}
-            />
-          </>
-        )}
-      </Card>
-      {!calibrating && <LiveTest profile={profile} />}
+      <View style={styles.halves}>
+        <CalibrationCard
+          thresholdRadS={profile.thresholdRadS}
+          calibrating={calibrating}
+          setCalibrating={setCalibrating}
+        />
+        {!calibrating && <LiveTest profile={profile} />}
+      </View>
       <Group title="Gestures">
         <Row
           label="Sensitivity"

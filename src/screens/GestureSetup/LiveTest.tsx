@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { SectionTitle } from '../../components/Group';
+import { layout } from '../../components/layout';
 import type { ToneName } from '../../constants/theme';
 import type { FlickEvent } from '../../domain/gesture/detector';
 import { MISS_TEXT } from '../../domain/gesture/missReasons';
@@ -15,7 +15,7 @@ import { inRadS } from './Calibrator';
 import { useStyles } from './GestureSetupScreen.styles';
 import { RotationTrace, TRACE_MS, type Rotation } from './RotationTrace';
 
-const LISTED = 5;
+const LISTED = 3;
 
 type Outcome = Exclude<FlickEvent, { type: 'heard' }>;
 
@@ -42,8 +42,10 @@ export function LiveTest({ profile }: { profile: GestureProfile }): ReactElement
     {
       onEvent(event) {
         if (event.type === 'heard') return;
-        if (event.type === 'gesture') dispatch(confirm(event.kind === 'double' ? 'skip' : 'start'));
         setOutcomes(earlier => [event, ...earlier].slice(0, LISTED));
+        if (event.type === 'miss') return;
+        if (event.kind === 'double') dispatch(confirm('skip'));
+        else if (profile.toggleEnabled) dispatch(confirm('start'));
       },
       onRotation(tMs, radS) {
         if (Number.isFinite(radS)) samples.push({ tMs, radS });
@@ -53,13 +55,13 @@ export function LiveTest({ profile }: { profile: GestureProfile }): ReactElement
   );
 
   return (
-    <>
-      <SectionTitle>Live test</SectionTitle>
-      <Card>
-        <RotationTrace samples={samples} thresholdRadS={thresholdRadS} />
-        <AppText variant="caption" muted>
-          {`A flick must cross a dashed line (${inRadS(thresholdRadS)}) and come back.`}
-        </AppText>
+    <Card style={styles.half}>
+      <AppText role="heading" variant="overline" muted>
+        Live test
+      </AppText>
+      <RotationTrace samples={samples} thresholdRadS={thresholdRadS} />
+      <View role="log" aria-live="polite" style={layout.stack}>
+        {outcomes.length === 0 && <AppText variant="label">Flick once or twice to try it.</AppText>}
         {outcomes.map(outcome => {
           const { title, advice, tone } = describe(outcome, profile);
           return (
@@ -74,7 +76,10 @@ export function LiveTest({ profile }: { profile: GestureProfile }): ReactElement
             </View>
           );
         })}
-      </Card>
-    </>
+      </View>
+      <AppText variant="caption" muted>
+        {`A flick must cross a dashed line (${inRadS(thresholdRadS)}) and come back.`}
+      </AppText>
+    </Card>
   );
 }
