@@ -18,22 +18,24 @@ export interface Flick {
   back: Turn;
 }
 
-export interface Turns {
+interface Turns {
   finished: Turn[];
   open: Turn | null;
 }
 
 /** What the oldest finished turn is the start of. An attempt is `ripe` once it can grow no more. */
-export type Reading = 'waiting' | 'windUp' | 'noReturn' | { flicks: Flick[]; ripe: boolean };
+type Reading = 'waiting' | 'windUp' | 'noReturn' | { flicks: Flick[]; ripe: boolean };
+
+const returnDueMs = (stroke: Turn): number => Math.max(stroke.peakMs, stroke.fastestMs) + RETURN_MS;
+const isReturn = (turn: Turn, stroke: Turn): boolean =>
+  turn.direction !== stroke.direction &&
+  turn.peakMs > stroke.peakMs &&
+  turn.briskMs <= returnDueMs(stroke);
 
 function returnOf(stroke: Turn, { finished, open }: Turns, nowMs: number): Turn | 'waiting' | null {
-  const dueMs = Math.max(stroke.peakMs, stroke.fastestMs) + RETURN_MS;
-  const returns = (turn: Turn): boolean =>
-    turn.direction !== stroke.direction && turn.peakMs > stroke.peakMs && turn.briskMs <= dueMs;
-  const underWay = open !== null && returns(open);
-  return (
-    finished.find(returns) ?? (nowMs <= dueMs + (underWay ? PATIENCE_MS : 0) ? 'waiting' : null)
-  );
+  const patienceMs = open && isReturn(open, stroke) ? PATIENCE_MS : 0;
+  const mayCome = nowMs <= returnDueMs(stroke) + patienceMs;
+  return finished.find(turn => isReturn(turn, stroke)) ?? (mayCome ? 'waiting' : null);
 }
 
 export function readAttempt(turns: Turns, thresholdRadS: number, nowMs: number): Reading {

@@ -61,6 +61,8 @@ export function createFlickDetector(
   let miss: Miss | null = null;
 
   const isFast = (turn: Turn): boolean => turn.peakRadS > thresholdRadS;
+  const measured = (flicks: Flick[], untilMs: number): Evidence =>
+    measure(flicks, history, thresholdRadS, untilMs);
 
   function drop(reason: MissReason | null): void {
     const stroke = turns.finished.shift()!;
@@ -89,28 +91,26 @@ export function createFlickDetector(
     if (reading === 'noReturn') return drop(isFast(stroke) ? reading : null);
 
     const { flicks, ripe } = reading;
-    const measured = (untilMs: number): Evidence =>
-      measure(flicks, history, thresholdRadS, untilMs);
     if (!isFast(stroke)) {
       if (stroke.peakRadS <= NEAR_SHARE * thresholdRadS) return drop(null);
       if (!ripe && !turns.finished.some(isFast)) return;
       // A try that was only too soft must not count against the next.
-      if (ripe && flicks.length === 1 && isFromStillArm(measured(nowMs))) history.forget();
+      if (ripe && flicks.length === 1 && isFromStillArm(measured(flicks, nowMs))) history.forget();
       return drop('tooSoft');
     }
     if (heard !== stroke) {
       heard = stroke;
-      if (!isOutOfBounds(measured(flicks[0].back.toMs))) {
+      if (!isOutOfBounds(measured(flicks, flicks[0].back.toMs))) {
         onEvent({ type: 'heard', ...stamp(stroke) });
       }
     }
     if (ripe) {
-      const fault = judge.faultOf(measured(nowMs));
+      const fault = judge.faultOf(measured(flicks, nowMs));
       return fault ? drop(fault) : accept(flicks, nowMs);
     }
     if (!doubleEnabled && triedEarly !== stroke && nowMs >= flicks[0].back.toMs + SETTLE_MS) {
       triedEarly = stroke;
-      if (judge.isSure(measured(nowMs))) accept(flicks, nowMs);
+      if (judge.isSure(measured(flicks, nowMs))) accept(flicks, nowMs);
     }
   }
 
