@@ -1,9 +1,9 @@
 import { readAttempt, SETTLE_MS, type Flick } from './attempt';
 import { GAP_MS, History } from './history';
-import { measure, type Evidence } from './measures';
+import { measure, standsOut, type Evidence } from './measures';
 import type { MissReason } from './missReasons';
 import { mayBeFlick, TurnTracker, type Turn } from './turns';
-import { createJudge, isFromStillArm, isOutOfBounds, type Judge } from './verdict';
+import { createJudge, isFromStillArm, type Judge } from './verdict';
 import weights from './weights.json';
 
 export type { MissReason };
@@ -100,7 +100,7 @@ export function createFlickDetector(
     }
     if (heard !== stroke) {
       heard = stroke;
-      if (!isOutOfBounds(measured(flicks, flicks[0].back.toMs))) {
+      if (standsOut(stroke, history)) {
         onEvent({ type: 'heard', ...stamp(stroke) });
       }
     }

@@ -81,6 +81,10 @@ const CLIPPED_TOP = { height: 0.97, share: 0.33, leastMs: 80 };
 
 const rateOf = ({ stroke }: Flick): number => stroke.direction * stroke.peakRadS;
 
+/** A quick first look, for the indicator: the stroke is far faster than the second before it. */
+export const standsOut = ({ fromMs, peakRadS }: Turn, history: History): boolean =>
+  rms(history.between(fromMs - 1000, fromMs), speed) < 0.4 * peakRadS;
+
 export function measure(
   flicks: Flick[],
   history: History,

@@ -49,7 +49,11 @@ export function wobbleOf(span: Rates[]): number {
 
 /** Radians about an axis between the two furthest points of a span. */
 export function rangeOf(span: Rates[], axis: number): number {
-  let angle = 0;
-  const angles = span.map(rates => (angle += (rates[axis] * STEP_MS) / 1000));
-  return Math.max(0, ...angles) - Math.min(0, ...angles);
+  let [angle, lowest, highest] = [0, 0, 0];
+  for (const rates of span) {
+    angle += (rates[axis] * STEP_MS) / 1000;
+    lowest = Math.min(lowest, angle);
+    highest = Math.max(highest, angle);
+  }
+  return highest - lowest;
 }

@@ -18,14 +18,14 @@ const MOST = { offAxis: 1.2, stirBefore: 0.6, stirAfter: 0.55 };
 const LEAST_SEEN_MS = 200;
 const SURE_SCORE = 2.5;
 
-/** The arm never rests, and either ranges further than in any walk or twists like this each cycle. */
+/** The arm never rests, and either ranges further than in walking or twists like this each cycle. */
 function isSwimming({ measures, peakRadS }: Evidence): boolean {
   const { busyness, armTravel, recentTwist, earlierTwist } = measures;
   const echo = Math.min(recentTwist, earlierTwist);
   return busyness * peakRadS > SWIM.leastRadS && (armTravel > SWIM.travelRad || echo > SWIM.echo);
 }
 
-/** Limits that no score can make up for. No swimming stroke holds two flicks. */
+/** Limits that no score can make up for. A double is too unlike a stroke to need the last. */
 export function isOutOfBounds(evidence: Evidence): boolean {
   const { offAxis, stirBefore, stirAfter } = evidence.measures;
   return (
