@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADIUS, SPACE, type Colors } from '../constants/theme';
 import { useColors } from '../hooks/useTheme';
@@ -55,7 +55,7 @@ export function Button({
   );
 }
 
-export const IconButton = memo(function RoundButton({
+export function IconButton({
   icon: Icon,
   look = 'quiet',
   style,
@@ -67,7 +67,7 @@ export const IconButton = memo(function RoundButton({
       <Icon size={24} color={ink} strokeWidth={2.2} />
     </Tappable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   round: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },

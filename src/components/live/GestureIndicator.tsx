@@ -1,22 +1,21 @@
 import Check from 'lucide-react-native/icons/check';
 import Hand from 'lucide-react-native/icons/hand';
-import { useEffect, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { shallowEqual } from 'react-redux';
 import { RADIUS, type ToneName } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/useStore';
 import { useColors } from '../../hooks/useTheme';
 import type { FlickStage } from '../../redux/slices/gestures';
+import type { RootState } from '../../redux/store';
 import { AppText } from '../AppText';
 import { layout } from '../layout';
 
 export const NO_SENSOR_NOTE = 'Motion sensor unavailable; use buttons or remote.';
 
 /** What each gesture would do now, in a word or two; null where it does nothing. */
-export interface GestureHints {
-  flick: string | null;
-  doubleFlick: string | null;
-}
+export type SelectHints = (root: RootState) => { flick: string | null; doubleFlick: string | null };
 
 const STAGES: Record<FlickStage, { name: string; tone: ToneName; scale: number; turn: number }> = {
   ready: { name: 'Flick ready', tone: 'blue', scale: 1, turn: 0 },
@@ -24,7 +23,7 @@ const STAGES: Record<FlickStage, { name: string; tone: ToneName; scale: number; 
   done: { name: 'Flick done', tone: 'green', scale: 1.2, turn: 0 },
 };
 
-function Lamp(): ReactElement {
+const Lamp = memo(function FlickLamp(): ReactElement {
   const stage = useAppSelector(root => root.gestures.stage);
   const { name, tone, ...pose } = STAGES[stage];
   const { tones, card } = useColors();
@@ -51,9 +50,10 @@ function Lamp(): ReactElement {
       <Icon size={22} color={lit ? card : tones[tone].text} strokeWidth={2.4} />
     </Animated.View>
   );
-}
+});
 
-export function GestureIndicator({ flick, doubleFlick }: GestureHints): ReactElement {
+export function GestureIndicator({ selectHints }: { selectHints: SelectHints }): ReactElement {
+  const { flick, doubleFlick } = useAppSelector(selectHints, shallowEqual);
   const available = useAppSelector(root => root.gestures.sensorAvailable);
   const { toggleEnabled, resetEnabled } = useAppSelector(root => root.gestures.profile);
   const hints = [
@@ -67,8 +67,8 @@ export function GestureIndicator({ flick, doubleFlick }: GestureHints): ReactEle
     <View style={[layout.fill, layout.row]}>
       {available && hints.length > 0 && <Lamp />}
       <View style={layout.fill}>
-        {lines.map(line => (
-          <AppText key={line} variant="caption" maxFontSizeMultiplier={1.15}>
+        {lines.map((line, place) => (
+          <AppText key={place} variant="caption" maxFontSizeMultiplier={1.15}>
             {line}
           </AppText>
         ))}

@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Droplets from 'lucide-react-native/icons/droplets';
-import { memo, useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StatusBar, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { SPACE, TARGET } from '../../constants/theme';
@@ -12,7 +12,7 @@ import type { TimerName } from '../../redux/liveTimer';
 import { IconButton } from '../Button';
 import { layout } from '../layout';
 import { RemoteLostBanner } from '../RemoteLostBanner';
-import { GestureIndicator, type GestureHints } from './GestureIndicator';
+import { GestureIndicator, type SelectHints } from './GestureIndicator';
 import { WetLock } from './WetLock';
 
 export function useLandscape(): boolean {
@@ -20,8 +20,9 @@ export function useLandscape(): boolean {
   return width > height;
 }
 
-export interface LiveFrameProps extends GestureHints {
+export interface LiveFrameProps {
   timer: TimerName;
+  selectHints: SelectHints;
   /** The clock is over, so the screen may sleep. */
   over?: boolean;
   /** The clocks; they get all the room that the controls leave. */
@@ -30,31 +31,20 @@ export interface LiveFrameProps extends GestureHints {
   controls: ReactNode;
 }
 
-const TopBar = memo(function LiveTopBar({ onLock, ...hints }: GestureHints & { onLock(): void }) {
-  const navigation = useNavigation();
-  return (
-    <View style={layout.row}>
-      <IconButton label="Go back" icon={ArrowLeft} onPress={navigation.goBack} />
-      <GestureIndicator {...hints} />
-      <IconButton label="Wet lock" icon={Droplets} onPress={onLock} />
-    </View>
-  );
-});
-
 /** What every Live screen has: flicks, the remote, keys, a screen kept awake and the wet lock. */
 export function LiveFrame({
   timer,
   over,
   children,
   controls,
-  ...hints
+  selectHints,
 }: LiveFrameProps): ReactElement {
   const styles = useStyles();
   const landscape = useLandscape();
+  const navigation = useNavigation();
   const focused = useIsFocused();
   const dark = useAppSelector(root => root.settings.theme === 'dark');
   const [locked, setLocked] = useState(false);
-  const lock = useCallback(() => setLocked(true), []);
   useLiveScreen(timer);
   useAwakeWhileFocused(timer, !over);
 
@@ -65,7 +55,11 @@ export function LiveFrame({
         style={[layout.fill, landscape && styles.sideways, locked && styles.untouchable]}
       >
         <View style={styles.stage}>
-          <TopBar {...hints} onLock={lock} />
+          <View style={layout.row}>
+            <IconButton label="Go back" icon={ArrowLeft} onPress={navigation.goBack} />
+            <GestureIndicator selectHints={selectHints} />
+            <IconButton label="Wet lock" icon={Droplets} onPress={() => setLocked(true)} />
+          </View>
           <RemoteLostBanner />
           {children}
         </View>

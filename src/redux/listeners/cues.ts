@@ -5,11 +5,14 @@ import { announce } from '../announce';
 import type { TimerName } from '../liveTimer';
 import { TIMERS } from '../slices/live';
 import type { AppStore } from '../store';
-import type { FlickGate } from './flicks';
 import { stopAll, watch, type Stop } from './watch';
 
 /** Holds a horn back for a flick or a press that is undecided, and may have come first. */
-export type CueGate = FlickGate;
+export interface CueGate {
+  undecidedSince(timer: TimerName): number | null;
+  onDecided(call: () => void): Stop;
+  stop: Stop;
+}
 
 function earliestUndecided(gates: CueGate[], timer: TimerName): number | null {
   const moments = gates.flatMap(gate => gate.undecidedSince(timer) ?? []);

@@ -1,23 +1,16 @@
 import type { FlickEvent } from '../../domain/gesture/detector';
 import { activeThreshold } from '../../domain/gesture/profile';
 import { listenForFlicks, type FlickListening } from '../../services/flicks/listenForFlicks';
-import type { TimerName } from '../liveTimer';
 import { flickStageReached, sensorChecked } from '../slices/gestures';
 import { actHandsFree } from '../slices/live';
 import type { AppStore } from '../store';
-import { watch, type Stop } from './watch';
+import type { CueGate } from './cues';
+import { watch } from './watch';
 
 const DONE_SHOWN_MS = 900;
 
-/** Lets a horn wait for a flick that may have come first. */
-export interface FlickGate {
-  undecidedSince(timer: TimerName): number | null;
-  onDecided(call: () => void): Stop;
-  stop: Stop;
-}
-
 /** The sensor is on only while a Live screen has focus. */
-export function driveFlicks(store: AppStore): FlickGate {
+export function driveFlicks(store: AppStore): CueGate {
   const waiting = new Set<() => void>();
   let listening: FlickListening | null = null;
   let backToReady: ReturnType<typeof setTimeout> | undefined;

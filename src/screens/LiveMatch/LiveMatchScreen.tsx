@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
+import { Following, useTimerFact } from '../../components/live/Following';
+import type { SelectHints } from '../../components/live/GestureIndicator';
 import { LiveFrame } from '../../components/live/LiveFrame';
 import { useAskBeforeLeaving } from '../../components/live/useAskBeforeLeaving';
 import { useAsk } from '../../components/useAsk';
 import { commandFor, type MatchCommand } from '../../domain/match/machine';
-import { isMatchUnderWay, TEAM_NAMES, type Match } from '../../domain/match/match';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { isMatchUnderWay, TEAM_NAMES } from '../../domain/match/match';
+import { useAppDispatch } from '../../hooks/useStore';
 import { matchTimer } from '../../redux/slices/match';
 import { MatchControls, TimeoutsAndUndo } from './MatchControls';
 import { ActiveFigure, ModeSwitcher } from './Scoreboard';
@@ -15,30 +17,43 @@ function hintFor(command: MatchCommand | null): string | null {
   return command.type === 'resetShot' ? 'reset shot' : command.type;
 }
 
-function LiveMatch({ match }: { match: Match }): ReactElement {
+const selectHints: SelectHints = root => {
+  const match = matchTimer.select(root);
+  return {
+    flick: match && hintFor(commandFor('flick', match)),
+    doubleFlick: match && hintFor(commandFor('doubleFlick', match)),
+  };
+};
+
+export function LiveMatchScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const { ask, dialog } = useAsk();
-  useAskBeforeLeaving(ask, 'match', isMatchUnderWay(match), () =>
+  const over = useTimerFact(matchTimer, match => match.finished);
+  useAskBeforeLeaving(ask, 'match', useTimerFact(matchTimer, isMatchUnderWay), () =>
     dispatch(matchTimer.send({ type: 'end' })),
   );
 
   return (
     <LiveFrame
       timer="match"
-      over={match.finished}
-      flick={hintFor(commandFor('flick', match))}
-      doubleFlick={hintFor(commandFor('doubleFlick', match))}
-      controls={<MatchControls rules={match.rules} finished={match.finished} />}
+      over={over}
+      selectHints={selectHints}
+      controls={
+        <Following timer={matchTimer}>
+          {({ rules, finished }) => <MatchControls rules={rules} finished={finished} />}
+        </Following>
+      }
     >
-      <ActiveFigure match={match} />
-      <ModeSwitcher activeMode={match.mode} />
-      <TimeoutsAndUndo timeoutsLeft={match.timeoutsLeft} finished={match.finished} />
+      <Following timer={matchTimer}>
+        {match => (
+          <>
+            <ActiveFigure match={match} />
+            <ModeSwitcher activeMode={match.mode} />
+            <TimeoutsAndUndo timeoutsLeft={match.timeoutsLeft} finished={match.finished} />
+          </>
+        )}
+      </Following>
       {dialog}
     </LiveFrame>
   );
-}
-
-export function LiveMatchScreen(): ReactElement | null {
-  const match = useAppSelector(matchTimer.select);
-  return match && <LiveMatch match={match} />;
 }

@@ -1,42 +1,48 @@
 import type { ReactElement } from 'react';
+import { Following, useTimerFact } from '../../components/live/Following';
+import type { SelectHints } from '../../components/live/GestureIndicator';
 import { LiveFrame } from '../../components/live/LiveFrame';
 import { useAskBeforeLeaving } from '../../components/live/useAskBeforeLeaving';
 import { useAsk } from '../../components/useAsk';
-import { isUnderWay, type Practice } from '../../domain/practice/practice';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { isUnderWay } from '../../domain/practice/practice';
+import { useAppDispatch } from '../../hooks/useStore';
 import { practiceTimer } from '../../redux/slices/practice';
 import { Finished } from './Finished';
 import { Overview } from './Overview';
 import { SessionControls } from './SessionControls';
 import { StepPanel } from './StepPanel';
 
-function Session({ practice }: { practice: Practice }): ReactElement {
+const selectHints: SelectHints = root => ({
+  flick: practiceTimer.isRunning(root) ? 'pause' : 'start',
+  doubleFlick: 'skip',
+});
+
+function Session(): ReactElement {
   const dispatch = useAppDispatch();
   const { ask, dialog } = useAsk();
-  useAskBeforeLeaving(ask, 'practice', isUnderWay(practice), () =>
+  useAskBeforeLeaving(ask, 'practice', useTimerFact(practiceTimer, isUnderWay), () =>
     dispatch(practiceTimer.send({ type: 'end' })),
   );
 
   return (
-    <LiveFrame
-      timer="practice"
-      flick={practice.phase === 'running' ? 'pause' : 'start'}
-      doubleFlick="skip"
-      controls={<SessionControls ask={ask} />}
-    >
-      <StepPanel practice={practice} />
-      <Overview practice={practice} />
+    <LiveFrame timer="practice" selectHints={selectHints} controls={<SessionControls ask={ask} />}>
+      <Following timer={practiceTimer}>
+        {practice => (
+          <>
+            <StepPanel practice={practice} />
+            <Overview practice={practice} />
+          </>
+        )}
+      </Following>
       {dialog}
     </LiveFrame>
   );
 }
 
-export function LiveSessionScreen(): ReactElement | null {
-  const practice = useAppSelector(practiceTimer.select);
-  if (!practice) return null;
-  return practice.phase === 'finished' ? (
-    <Finished practice={practice} />
+export function LiveSessionScreen(): ReactElement {
+  return useTimerFact(practiceTimer, ({ phase }) => phase === 'finished') ? (
+    <Following timer={practiceTimer}>{practice => <Finished practice={practice} />}</Following>
   ) : (
-    <Session practice={practice} />
+    <Session />
   );
 }

@@ -1,6 +1,7 @@
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
+import type { SelectHints } from '../../components/live/GestureIndicator';
 import { LiveButton } from '../../components/live/LiveButton';
 import { LiveFrame } from '../../components/live/LiveFrame';
 import { canFinish, canStart, type Stopwatch } from '../../domain/performance/stopwatch';
@@ -35,6 +36,14 @@ function Lanes({ watch }: { watch: Stopwatch }): ReactElement {
   );
 }
 
+const selectHints: SelectHints = root => {
+  const watch = stopwatchTimer.select(root);
+  return {
+    flick: watch?.running ? 'stop' : watch && canStart(watch) ? 'start' : null,
+    doubleFlick: null,
+  };
+};
+
 export function StopwatchScreen(): ReactElement | null {
   const watch = useAppSelector(stopwatchTimer.select);
   const [step, setStep] = useState<'timing' | 'settingUp' | 'saving'>('timing');
@@ -52,8 +61,7 @@ export function StopwatchScreen(): ReactElement | null {
     <>
       <LiveFrame
         timer="stopwatch"
-        flick={watch.running ? 'stop' : canStart(watch) ? 'start' : null}
-        doubleFlick={null}
+        selectHints={selectHints}
         controls={
           <StopwatchControls
             watch={watch}
