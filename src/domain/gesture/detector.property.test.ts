@@ -110,6 +110,18 @@ test.each(STROKE_NAMES)('modelled %s is ignored from its first stroke to its las
   expect(swims.flatMap(samples => detect(samples))).toEqual([]);
 });
 
+test('a swimming arm that twists twice as it enters the water makes no double', () => {
+  const sweep = t => 4.5 * Math.sin((2 * Math.PI * t) / 2000);
+  const entry = t => flickRate(t - 6000, 12) + flickRate(t - 6450, 12);
+  const samples = sampled(
+    t => [sweep(t), entry(t), 0],
+    9000,
+    () => 20,
+  );
+  expect(plainRule(samples, 6)).toMatchObject([{ kind: 'double' }]);
+  expect(detect(samples)).toEqual([]);
+});
+
 test('a gesture is undecided from its stamp until it is given, so that a horn can wait for it', () => {
   holds(
     anyDice,

@@ -25,14 +25,14 @@ function isSwimming({ measures, peakRadS }: Evidence): boolean {
   return busyness * peakRadS > SWIM.leastRadS && (armTravel > SWIM.travelRad || echo > SWIM.echo);
 }
 
-/** Limits that no score can make up for. A double is too unlike a stroke to need the last. */
+/** Limits that no score can make up for. */
 export function isOutOfBounds(evidence: Evidence): boolean {
   const { offAxis, stirBefore, stirAfter } = evidence.measures;
   return (
     offAxis > MOST.offAxis ||
     stirBefore > MOST.stirBefore ||
     stirAfter > MOST.stirAfter ||
-    (!evidence.double && isSwimming(evidence))
+    isSwimming(evidence)
   );
 }
 
