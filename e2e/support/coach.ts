@@ -27,12 +27,12 @@ async function strapOn(page) {
 }
 
 /** The app as a coach meets it. */
-export async function openApp(page, { url = process.env.APP_URL, gyroscope = true } = {}) {
+async function openApp(page, gyroscope) {
   const play = gyroscope ? await strapOn(page) : null;
   // Screens under the top one stay in the page, hidden.
   const visible = locator => locator.filter({ visible: true });
   const button = name => page.getByRole('button', { name, exact: true });
-  await page.goto(url);
+  await page.goto(process.env.APP_URL);
   await button('Practice').waitFor();
   return {
     page,
@@ -59,7 +59,7 @@ export const test = base.extend({
     page.on('websocket', socket => reached.add(new URL(socket.url()).origin));
     page.on('pageerror', error => errors.push(error.message));
 
-    await provide(await openApp(page, { gyroscope }));
+    await provide(await openApp(page, gyroscope));
 
     const allowed = [process.env.APP_URL, 'null', ...allowedOrigins];
     expect(

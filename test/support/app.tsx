@@ -78,7 +78,7 @@ export const rotate = (lengthMs, rate) =>
 
 /** A flick takes FLICK_MS, debounce included, and peaks PEAK_MS into it. */
 export const PEAK_MS = 500;
-export const FLICK_MS = 2000;
+const FLICK_MS = 2000;
 export const flick = (peakRadS = 10) => rotate(FLICK_MS, t => flickRate(t - PEAK_MS, peakRadS));
 export const doubleFlick = () =>
   rotate(FLICK_MS, t => flickRate(t - PEAK_MS) + flickRate(t - PEAK_MS - 460));

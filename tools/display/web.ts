@@ -15,7 +15,7 @@ const PAGE_HEADERS = {
 };
 
 /** Any site that a browser on the network visits can knock here. Only local pages are let in. */
-export const isLocalUrl = (url: string): boolean =>
+const isLocalUrl = (url: string): boolean =>
   URL.canParse(url) && isLocalHost(new URL(url).hostname.replace(/^\[|\]$/g, ''));
 
 export interface Web {

@@ -3,7 +3,7 @@ import type { MatchRules } from '../match/match';
 import { LEAD_INS } from '../practice/leadIn';
 import { MINUTE, SECOND } from '../time/units';
 
-export const THEME_NAMES = ['highContrast', 'dark'] as const;
+const THEME_NAMES = ['highContrast', 'dark'] as const;
 export type ThemeName = (typeof THEME_NAMES)[number];
 
 export interface Range {
