@@ -29,8 +29,9 @@ function layoutFaults(smallestTarget) {
       const slack = element.matches('[dir]')
         ? parseFloat(getComputedStyle(element).fontSize) / 4
         : 1;
-      if (!scrolls && (box.top < frame.top - slack || box.bottom > frame.bottom + slack))
+      if (!scrolls && (box.top < frame.top - slack || box.bottom > frame.bottom + slack)) {
         return true;
+      }
     }
     return false;
   }
