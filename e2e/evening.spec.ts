@@ -85,7 +85,8 @@ async function timeSwimmers(coach, look) {
   await coach.tap('Split Eli', 'Finish Ana');
   await look('stopwatch');
   await coach.tap(...SWIMMERS.slice(1).map(name => `Finish ${name}`), 'Save times', 'Save');
-  await expect(coach.text('Saved 6 times')).toBeVisible();
+  await expect(coach.text('Saved 6 swim times')).toBeVisible();
+  await expect(coach.text('Saved 6 swim times')).toBeHidden();
   await coach.tap('Go back', 'Go back');
 }
 

@@ -31,7 +31,7 @@ export const AthleteRow = memo(function Row({ athlete, onEdit }: AthleteRowProps
             {athlete.capNumber ?? '–'}
           </AppText>
         </View>
-        <AppText variant="label" style={styles.name}>
+        <AppText variant="label" style={layout.fill}>
           {athlete.name}
         </AppText>
       </Tappable>

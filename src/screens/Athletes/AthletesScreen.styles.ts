@@ -4,8 +4,6 @@ import { themedStyles } from '../../hooks/useTheme';
 export const useStyles = themedStyles(colors => ({
   row: { padding: 0, paddingRight: SPACE.sm, gap: 0 },
   link: { flex: 1, padding: SPACE.md },
-  // A right-to-left name also stays beside its cap.
-  name: { flex: 1, textAlign: 'left' },
   cap: {
     width: 44,
     height: 44,

@@ -34,7 +34,7 @@ export const AthleteChoice = memo(function Choice(props: AthleteChoiceProps): Re
           </AppText>
         )}
       </View>
-      <AppText variant="label" style={styles.name}>
+      <AppText variant="label" style={layout.fill}>
         {athlete.name}
       </AppText>
       {athlete.capNumber !== null && (

@@ -30,7 +30,6 @@ export const useStyles = themedStyles(colors => ({
   },
   choice: { paddingVertical: SPACE.sm, minHeight: 56 },
   chosen: { backgroundColor: colors.tones.blue.soft, borderColor: colors.tones.blue.strong },
-  name: { flex: 1, textAlign: 'left' },
   place: {
     width: 30,
     height: 30,
