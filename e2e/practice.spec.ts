@@ -110,6 +110,17 @@ test('rows are dragged by touch, into a set too, and a set takes its rows along'
   await expect.poll(order).toBe('c Set b a');
 });
 
+test('a second tab is told to wait, and takes nothing from the first', async ({ coach }) => {
+  await openRoutine(coach, '0:30 swim');
+  const second = await coach.page.context().newPage();
+  await second.goto(coach.page.url());
+  await expect(second.getByText(/may be open in another tab/)).toBeVisible();
+  await second.close();
+  await coach.page.reload();
+  await coach.tap('Practice');
+  await expect(coach.button('Start Legs')).toBeVisible();
+});
+
 test('the wet lock swallows touches until it is held', async ({ coach, page }) => {
   await openRoutine(coach, '1:00 swim, 0:30 rest');
   const { x, y } = await coach.button('Skip').boundingBox();

@@ -1,8 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { themedStyles } from '../../hooks/useTheme';
 import { useLandscape } from './LiveFrame';
+
+/** Beside the clock on a screen this tall, buttons side by side would be thin pillars. */
+const STACKING_HEIGHT = 560;
 
 export interface LiveControlsProps {
   /** Up to three LiveButtons. */
@@ -14,12 +17,14 @@ export interface LiveControlsProps {
 export function LiveControls({ children, tools }: LiveControlsProps): ReactElement {
   const styles = useStyles();
   const landscape = useLandscape();
+  const tall = useWindowDimensions().height >= STACKING_HEIGHT;
   return (
     <View style={[styles.controls, landscape && styles.grow]}>
       <View
         style={[
           styles.main,
           landscape ? styles.grow : styles.inset,
+          landscape && tall && styles.stacked,
           !tools && !landscape && styles.last,
         ]}
       >
@@ -42,6 +47,7 @@ const useStyles = themedStyles(colors => ({
   controls: { gap: SPACE.sm },
   grow: { flexGrow: 1 },
   main: { flexDirection: 'row', gap: SPACE.sm },
+  stacked: { flexDirection: 'column' },
   inset: { paddingHorizontal: SPACE.sm },
   last: { paddingBottom: SPACE.sm },
   tools: {
