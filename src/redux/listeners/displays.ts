@@ -8,7 +8,7 @@ import { matchTimer } from '../slices/match';
 import { practiceTimer } from '../slices/practice';
 import { stopwatchTimer } from '../slices/stopwatch';
 import type { AppStore, RootState } from '../store';
-import { stopAll, watch, type Listener, type Stop } from './watch';
+import { keepGoing, stopAll, watch, type Listener, type Stop } from './watch';
 
 const selectScene = (root: RootState): Scene => ({
   screen: root.live.screen,
@@ -21,7 +21,6 @@ const selectScene = (root: RootState): Scene => ({
 /** WiFi is watched only while there is a display to reach. */
 function keepConnected(store: AppStore, hub: Hub): Stop {
   let onWifi = false;
-  let stopWatchingWifi: Stop | null = null;
   const drive = (): void => hub.drive(selectDisplays(store.getState()), onWifi);
 
   function onWifiChange(joined: boolean): void {
@@ -29,17 +28,12 @@ function keepConnected(store: AppStore, hub: Hub): Stop {
     drive();
   }
 
-  function needWifi(needed: boolean): void {
-    stopWatchingWifi?.();
-    onWifi = false;
-    stopWatchingWifi = needed ? watchWifi(onWifiChange) : null;
-  }
+  const followWifi = (): Stop => stopAll([watchWifi(onWifiChange), () => (onWifi = false)]);
 
   return stopAll([
-    watch(store, root => selectDisplayCount(root) > 0, needWifi),
+    keepGoing(store, root => selectDisplayCount(root) > 0, followWifi),
     watch(store, selectDisplays, drive),
     onReturnToApp(hub.retryNow),
-    () => needWifi(false),
     () => hub.drive([], false),
   ]);
 }

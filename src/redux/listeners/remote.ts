@@ -15,21 +15,7 @@ import {
 } from '../slices/remote';
 import type { AppStore, RootState } from '../store';
 import type { Presses } from './presses';
-import { stopAll, watch, type Stop } from './watch';
-
-/** Keeps one piece of work going for the selection, and starts afresh when that changes. */
-function keepGoing<Selection>(
-  store: AppStore,
-  select: (root: RootState) => Selection | null | false,
-  start: (selection: Selection) => Stop,
-): Stop {
-  let stopWork: Stop | null = null;
-  const stopWatching = watch(store, select, selection => {
-    stopWork?.();
-    stopWork = selection ? start(selection) : null;
-  });
-  return stopAll([stopWatching, () => stopWork?.()]);
-}
+import { keepGoing, stopAll, watch, type Stop } from './watch';
 
 /** Bluetooth is left alone until Remote Setup opens or a button is paired. */
 const followRadio = (store: AppStore): Stop =>

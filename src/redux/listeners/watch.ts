@@ -27,3 +27,17 @@ export function watch<Selection>(
   onChange(last);
   return stop;
 }
+
+/** Keeps one piece of work going for the selection, and starts afresh when that changes. */
+export function keepGoing<Selection>(
+  store: AppStore,
+  select: (root: RootState) => Selection | null | false,
+  start: (selection: Selection) => Stop,
+): Stop {
+  let stopWork: Stop | null = null;
+  const stopWatching = watch(store, select, selection => {
+    stopWork?.();
+    stopWork = selection ? start(selection) : null;
+  });
+  return stopAll([stopWatching, () => stopWork?.()]);
+}
