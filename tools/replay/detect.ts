@@ -3,17 +3,13 @@ import {
   type DetectorOptions,
   type FlickEvent,
 } from '../../src/domain/gesture/detector';
-import { activeThreshold, DEFAULT_GESTURE_PROFILE } from '../../src/domain/gesture/profile';
+import { detectorOptionsOf, DEFAULT_GESTURE_PROFILE } from '../../src/domain/gesture/profile';
 import type { Judge } from '../../src/domain/gesture/verdict';
 import type { Sample } from './recording';
 
 export type Gesture = Pick<Extract<FlickEvent, { type: 'gesture' }>, 'kind' | 'atMs' | 'decidedMs'>;
 
-export const DEFAULT_OPTIONS: DetectorOptions = {
-  thresholdRadS: activeThreshold(DEFAULT_GESTURE_PROFILE),
-  debounceMs: DEFAULT_GESTURE_PROFILE.debounceMs,
-  doubleEnabled: true,
-};
+export const DEFAULT_OPTIONS: DetectorOptions = detectorOptionsOf(DEFAULT_GESTURE_PROFILE);
 
 /** Runs a fresh detector over a recording, whose end counts as the sensor falling silent. */
 export function detect(

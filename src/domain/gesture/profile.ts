@@ -1,4 +1,5 @@
 import { clamp } from '../time/units';
+import type { DetectorOptions } from './detector';
 
 export const SENSITIVITIES = ['low', 'medium', 'high'] as const;
 export type Sensitivity = (typeof SENSITIVITIES)[number];
@@ -33,3 +34,9 @@ export function activeThreshold({ sensitivity, thresholdRadS }: GestureProfile):
   if (thresholdRadS === null) return preset;
   return clampThreshold(thresholdRadS * (preset / UNCALIBRATED_RAD_S.medium));
 }
+
+export const detectorOptionsOf = (profile: GestureProfile): DetectorOptions => ({
+  thresholdRadS: activeThreshold(profile),
+  debounceMs: profile.debounceMs,
+  doubleEnabled: profile.resetEnabled,
+});

@@ -1,5 +1,5 @@
 import type { FlickEvent } from '../../domain/gesture/detector';
-import { activeThreshold } from '../../domain/gesture/profile';
+import { detectorOptionsOf } from '../../domain/gesture/profile';
 import { listenForFlicks, type FlickListening } from '../../services/flicks/listenForFlicks';
 import { flickStageReached, sensorChecked } from '../slices/gestures';
 import { actHandsFree } from '../slices/live';
@@ -47,7 +47,7 @@ export function driveFlicks(store: AppStore): CueGate {
       const doubleEnabled = profile.resetEnabled && screen !== 'stopwatch';
       if (!screen || !(profile.toggleEnabled || doubleEnabled)) return;
       listening = listenForFlicks(
-        { thresholdRadS: activeThreshold(profile), debounceMs: profile.debounceMs, doubleEnabled },
+        { ...detectorOptionsOf(profile), doubleEnabled },
         { onEvent, onDecided, onUnavailable: () => store.dispatch(sensorChecked(false)) },
       );
     },

@@ -6,7 +6,7 @@ import { layout } from '../../components/layout';
 import type { ToneName } from '../../constants/theme';
 import type { FlickEvent } from '../../domain/gesture/detector';
 import { MISS_TEXT } from '../../domain/gesture/missReasons';
-import { activeThreshold, type GestureProfile } from '../../domain/gesture/profile';
+import { detectorOptionsOf, type GestureProfile } from '../../domain/gesture/profile';
 import { useFlickListening } from '../../hooks/useFlickListening';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useColors } from '../../hooks/useTheme';
@@ -35,24 +35,22 @@ export function LiveTest({ profile }: { profile: GestureProfile }): ReactElement
   const dispatch = useAppDispatch();
   const [samples] = useState<Rotation[]>([]);
   const [outcomes, setOutcomes] = useState<Outcome[]>([]);
-  const thresholdRadS = activeThreshold(profile);
+  const options = detectorOptionsOf(profile);
+  const { thresholdRadS } = options;
 
-  useFlickListening(
-    { thresholdRadS, debounceMs: profile.debounceMs, doubleEnabled: profile.resetEnabled },
-    {
-      onEvent(event) {
-        if (event.type === 'heard') return;
-        setOutcomes(earlier => [event, ...earlier].slice(0, LISTED));
-        if (event.type === 'miss') return;
-        if (event.kind === 'double') dispatch(confirm('skip'));
-        else if (profile.toggleEnabled) dispatch(confirm('start'));
-      },
-      onRotation(tMs, radS) {
-        if (Number.isFinite(radS)) samples.push({ tMs, radS });
-        while (tMs - samples[0]?.tMs > TRACE_MS) samples.shift();
-      },
+  useFlickListening(options, {
+    onEvent(event) {
+      if (event.type === 'heard') return;
+      setOutcomes(earlier => [event, ...earlier].slice(0, LISTED));
+      if (event.type === 'miss') return;
+      if (event.kind === 'double') dispatch(confirm('skip'));
+      else if (profile.toggleEnabled) dispatch(confirm('start'));
     },
-  );
+    onRotation(tMs, radS) {
+      if (Number.isFinite(radS)) samples.push({ tMs, radS });
+      while (tMs - samples[0]?.tMs > TRACE_MS) samples.shift();
+    },
+  });
 
   return (
     <Card style={styles.half}>
