@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { themedStyles } from '../../hooks/useTheme';
-import { useLandscape } from './LiveFrame';
+import { useLandscape } from '../../hooks/useLandscape';
 
 /** Beside the clock on a screen this tall, buttons side by side would be thin pillars. */
 const STACKING_HEIGHT = 560;

@@ -2,9 +2,10 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Droplets from 'lucide-react-native/icons/droplets';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StatusBar, useWindowDimensions, View } from 'react-native';
+import { StatusBar, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { SPACE, TARGET } from '../../constants/theme';
+import { useLandscape } from '../../hooks/useLandscape';
 import { useAwakeWhileFocused, useLiveScreen } from '../../hooks/useLiveScreen';
 import { useAppSelector } from '../../hooks/useStore';
 import { themedStyles } from '../../hooks/useTheme';
@@ -14,11 +15,6 @@ import { layout } from '../layout';
 import { RemoteLostBanner } from '../RemoteLostBanner';
 import { GestureIndicator, type SelectHints } from './GestureIndicator';
 import { WetLock } from './WetLock';
-
-export function useLandscape(): boolean {
-  const { width, height } = useWindowDimensions();
-  return width > height;
-}
 
 export interface LiveFrameProps {
   timer: TimerName;

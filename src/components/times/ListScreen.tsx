@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { Button } from '../Button';
-import { useLandscape } from '../live/LiveFrame';
+import { useLandscape } from '../../hooks/useLandscape';
 import { Screen, type ScreenFrameProps } from '../Screen';
 
 interface ListScreenProps extends Pick<ScreenFrameProps, 'title' | 'subtitle' | 'children'> {

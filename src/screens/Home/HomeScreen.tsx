@@ -5,7 +5,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import Volleyball from 'lucide-react-native/icons/volleyball';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useLandscape } from '../../components/live/LiveFrame';
+import { useLandscape } from '../../hooks/useLandscape';
 import { RemoteLostBanner } from '../../components/RemoteLostBanner';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../constants/routes';

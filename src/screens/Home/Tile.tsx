@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { AppText } from '../../components/AppText';
 import { IconSquare, TappableCard } from '../../components/Card';
 import { layout } from '../../components/layout';
-import { useLandscape } from '../../components/live/LiveFrame';
+import { useLandscape } from '../../hooks/useLandscape';
 import type { ToneName } from '../../constants/theme';
 import { useStyles } from './HomeScreen.styles';
 

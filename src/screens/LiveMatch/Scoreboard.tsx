@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { layout } from '../../components/layout';
 import { liveSizeFor } from '../../components/live/Digits';
-import { useLandscape } from '../../components/live/LiveFrame';
+import { useLandscape } from '../../hooks/useLandscape';
 import { Tappable } from '../../components/Tappable';
 import { SPACE } from '../../constants/theme';
 import { MATCH_MODES, MODE_NAMES, type Match, type MatchMode } from '../../domain/match/match';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, type AppTextProps } from '../../components/AppText';
 import { layout } from '../../components/layout';
-import { useLandscape } from '../../components/live/LiveFrame';
+import { useLandscape } from '../../hooks/useLandscape';
 import { KIND_TONES } from '../../constants/theme';
 import {
   currentStep,

@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/Button';
 import { layout } from '../../components/layout';
 import { Digits } from '../../components/live/Digits';
-import { useLandscape } from '../../components/live/LiveFrame';
+import { useLandscape } from '../../hooks/useLandscape';
 import { Tappable } from '../../components/Tappable';
 import { typedAsClock, typedMs, withDigits } from '../../domain/routine/draft/keypad';
 import { formatCountdown } from '../../domain/time/format';

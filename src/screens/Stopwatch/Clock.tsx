@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { MIN_LIVE_SIZE, RunningDigits } from '../../components/live/Digits';
-import { useLandscape } from '../../components/live/LiveFrame';
+import { useLandscape } from '../../hooks/useLandscape';
 import { drillTitle } from '../../domain/performance/drill';
 import { hasFinished, hasStarted, type Stopwatch } from '../../domain/performance/stopwatch';
 import { TIME_LIMIT_MS } from '../../domain/performance/swimTime';

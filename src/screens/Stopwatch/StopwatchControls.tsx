@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { LiveButton } from '../../components/live/LiveButton';
 import { LiveControls } from '../../components/live/LiveControls';
-import { useLandscape } from '../../components/live/LiveFrame';
+import { useLandscape } from '../../hooks/useLandscape';
 import { UndoButton } from '../../components/live/UndoButton';
 import { useAsk } from '../../components/useAsk';
 import {
